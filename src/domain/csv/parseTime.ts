@@ -1,0 +1,42 @@
+import {
+  createTimestamp,
+  formatIsoTime,
+  padTwoDigits,
+  type ClockTime,
+  type LocalDate,
+  type Timestamp,
+} from '../dates';
+
+const TIME_PREFIX = /^[\s,t]*(?:at |kl\.? ?)?/;
+// z, utc, +01:00, utc+1, -0800
+const OFFSET_SUFFIX = / ?(?:z|utc|gmt|(?:utc|gmt)?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)$/;
+// 7:05, 7.05, 07:05:30.250, 8:30 pm, 04:21p, 8pm
+const SEPARATED_TIME =
+  /^(\d\d?)(?:[:.](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
+// 0705, 070530
+const COMPACT_TIME = /^(\d\d)(\d\d)(\d\d)?$/;
+
+/** Reads lower-case `timeText` on `date`. Without an offset it is in the runtime's time zone. */
+export function parseTime(date: LocalDate, timeText: string): Timestamp | null {
+  const text = timeText.replace(TIME_PREFIX, '').trimEnd();
+  const offsetMatch = OFFSET_SUFFIX.exec(text);
+  const time = parseClockTime(text.slice(0, offsetMatch?.index));
+  if (!time) return null;
+  if (!offsetMatch) return createTimestamp(date, time);
+
+  const [, sign = '+', offsetHours = '0', offsetMinutes = '00'] = offsetMatch;
+  return `${date}T${formatIsoTime(time)}${sign}${padTwoDigits(offsetHours)}:${offsetMinutes}`;
+}
+
+function parseClockTime(text: string): ClockTime | null {
+  const [, hourText, minuteText, secondText, meridiem] =
+    SEPARATED_TIME.exec(text) ?? COMPACT_TIME.exec(text) ?? [];
+  if (!minuteText && !meridiem) return null;
+
+  const hour = Number(hourText);
+  const minute = Number(minuteText ?? 0);
+  const second = Number(secondText ?? 0);
+  if (hour > (meridiem ? 12 : 23) || minute > 59 || second > 59) return null;
+  if (!meridiem) return { hour, minute, second };
+  return { hour: (hour % 12) + (meridiem === 'p' ? 12 : 0), minute, second };
+}
