@@ -1,0 +1,19 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import type { ScreenPrivacy } from './ScreenPrivacy';
+
+const MAX_BLUR_INTENSITY = 1;
+
+export const expoScreenPrivacy: ScreenPrivacy = {
+  setSnapshotHidden(isHidden) {
+    if (Platform.OS === 'ios') {
+      return isHidden
+        ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+        : ScreenCapture.disableAppSwitcherProtectionAsync();
+    }
+    return isHidden
+      ? ScreenCapture.preventScreenCaptureAsync()
+      : ScreenCapture.allowScreenCaptureAsync();
+  },
+};
