@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Selectable } from './Selectable';
+
+const SELECTED_CLASSES = {
+  primary: 'border-primary bg-primary/10',
+  destructive: 'border-destructive bg-destructive/10',
+};
+
+type ChipProps = {
+  label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+  tone?: keyof typeof SELECTED_CLASSES;
+};
+
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  tone = 'primary',
+  ...selectableProps
+}: ChipProps): ReactNode {
+  const { isSelected } = selectableProps;
+  const stateClasses = isSelected ? SELECTED_CLASSES[tone] : 'border-border bg-card';
+  return (
+    <Selectable
+      aria-label={accessibilityLabel}
+      className={`min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-[22px] border px-3.5 py-1 ${stateClasses}`}
+      {...selectableProps}
+    >
+      {isSelected && <Icon name="checkmark" size={16} color={tone} />}
+      <AppText variant="strong" tone={isSelected ? tone : 'foreground'} className="shrink">
+        {label}
+      </AppText>
+    </Selectable>
+  );
+}

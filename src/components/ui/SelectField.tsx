@@ -1,0 +1,87 @@
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+
+import { useAppStateListener } from '@/context/useAppStateListener';
+import { useTheme } from '@/hooks/useTheme';
+import { createTint } from '@/utils/color';
+
+import { createAdjustableProps } from './adjustableProps';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+type Item<Value> = { key: string; label: string; option: Value };
+
+export type SelectFieldProps<Value> = {
+  label: string;
+  options: readonly Value[];
+  getOptionLabel: (option: Value) => string;
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SelectField<Value>({
+  label,
+  options,
+  getOptionLabel,
+  value,
+  onChange,
+}: SelectFieldProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const dropdown = useRef<IDropdownRef>(null);
+  // The list is a native modal, which would stay above the lock screen.
+  useAppStateListener(() => dropdown.current?.close());
+
+  const items = options.map((option) => ({
+    key: String(option),
+    label: getOptionLabel(option),
+    option,
+  }));
+  const borderStyle = { borderWidth: 1, borderColor: colors.border, borderRadius: 12 };
+
+  function selectAdjacent(step: number): void {
+    const item = items[options.indexOf(value) + step];
+    if (item) onChange(item.option);
+  }
+
+  // VoiceOver cannot reach the items of the library's list, so the field itself is adjustable.
+  return (
+    <View
+      className="min-w-[148px]"
+      {...createAdjustableProps(label, getOptionLabel(value), selectAdjacent)}
+    >
+      <Dropdown
+        ref={dropdown}
+        data={items}
+        labelField="label"
+        valueField="key"
+        value={String(value)}
+        onChange={(item: Item<Value>) => onChange(item.option)}
+        placeholder=""
+        inverted={false}
+        maxHeight={286}
+        flatListProps={{ accessibilityLabel: label, initialNumToRender: items.length }}
+        activeColor={createTint(colors.primary)}
+        style={{ ...borderStyle, backgroundColor: colors.muted, paddingRight: 10 }}
+        containerStyle={{ ...borderStyle, backgroundColor: colors.card, overflow: 'hidden' }}
+        selectedTextStyle={{
+          color: colors.foreground,
+          fontSize: 15,
+          lineHeight: 22,
+          fontWeight: '500',
+          paddingVertical: 11,
+          paddingLeft: 12,
+        }}
+        renderRightIcon={() => <Icon name="chevron-down" size={18} />}
+        renderItem={(item: Item<Value>, isSelected) => (
+          <View className="min-h-11 flex-row items-center justify-between px-3 py-2">
+            <AppText tone={isSelected ? 'primary' : 'foreground'} className="shrink">
+              {item.label}
+            </AppText>
+            {isSelected && <Icon name="checkmark" size={16} color="primary" />}
+          </View>
+        )}
+      />
+    </View>
+  );
+}
