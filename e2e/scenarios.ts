@@ -80,7 +80,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await capture('coach-hidden');
     await press(t('tabs.guides'));
     await capture('guides');
-    for (const guideLink of await page.getByRole('button', { name: / min$/ }).all()) {
+    for (const guideLink of await page.getByRole('button', { name: /\d\smin$/ }).all()) {
       await guideLink.click();
       await capture('guide');
       await press(t('common.back'));

@@ -40,7 +40,7 @@ async function runFlow(page: Page, origin: string): Promise<void> {
   await driver.press('Back', 'Settings', 'Backup and import');
   const backupPath = await driver.downloadFile('Make a backup');
   await driver.press('Back', 'Delete all data');
-  await driver.typeText('Type DELETE', 'DELETE');
+  await driver.typeText('to confirm', 'DELETE');
   await driver.press('Delete everything');
   await completeOnboarding(driver);
 

@@ -21,13 +21,14 @@ export type SimulationOptions = {
   autocorrelation?: number;
   /** `size` is the shift in Bristol type per standard deviation of the factor. */
   effect?: { factorId: string; lagDays: number; size: number };
+  missingContextShare?: number;
   entryNote?: string;
 };
 
 const MEAN_TYPE = 3.9;
 const BETWEEN_DAY_DEVIATION = 0.8;
 const BETWEEN_ENTRY_DEVIATION = 0.7;
-const MISSING_CONTEXT_SHARE = 0.15;
+
 /** About one day in five exceeds this z-score. */
 const PERIOD_THRESHOLD = 0.85;
 const SYMPTOM_PROBABILITIES: [SymptomCode, number][] = [
@@ -53,6 +54,7 @@ export function simulateDiary(options: SimulationOptions): LogDataset {
     entriesPerDay = 1.6,
     inputCount = 4,
     autocorrelation = 0.4,
+    missingContextShare = 0.15,
   } = options;
   const random = createRandom(options.seed);
   const range = createRange(endDate, dayCount);
@@ -89,7 +91,7 @@ export function simulateDiary(options: SimulationOptions): LogDataset {
       dataset.entries.push(drawEntry(random, date, dayMeanType, options.entryNote ?? ''));
     }
 
-    if (random.drawUniform() < MISSING_CONTEXT_SHARE) return;
+    if (random.drawUniform() < missingContextShare) return;
     dataset.dayContexts.push(createDayContext(date, getZScore));
     for (const id of inputIds) {
       dataset.personalInputValues.push(

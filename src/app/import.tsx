@@ -35,7 +35,12 @@ export default function ImportScreen(): ReactNode {
     <FileImportScreen
       title={t('csvImport.title')}
       doneTitle={t('csvImport.done')}
-      intro={{ icon: 'download', title: t('csvImport.introTitle'), body: t('csvImport.introBody') }}
+      intro={{
+        icon: 'download',
+        tileIcons: ['grid', 'calendar', 'time', 'list'],
+        title: t('csvImport.introTitle'),
+        body: t('csvImport.introBody'),
+      }}
       fileImport={fileImport}
       renderPreview={(preview) => (
         <CsvPreviewContent

@@ -24,6 +24,7 @@ export default function RemindersScreen(): ReactNode {
       return (
         <MessageCard
           icon="notifications"
+          tileIcons={['sunny', 'moon', 'time', 'calendar']}
           title={t('reminders.emptyTitle')}
           body={t('reminders.emptyBody')}
         />

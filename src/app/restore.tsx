@@ -29,7 +29,12 @@ export default function RestoreScreen(): ReactNode {
     <FileImportScreen
       title={t('restore.title')}
       doneTitle={t('restore.done')}
-      intro={{ icon: 'archive', title: t('restore.introTitle'), body: t('restore.introBody') }}
+      intro={{
+        icon: 'archive',
+        tileIcons: ['calendar', 'pricetag', 'notifications', 'list'],
+        title: t('restore.introTitle'),
+        body: t('restore.introBody'),
+      }}
       fileImport={fileImport}
       renderPreview={(preview) => <RestorePreview {...preview} />}
       renderSaveButton={({ backup }) => (

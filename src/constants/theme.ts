@@ -44,6 +44,7 @@ export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
 /** Opacity of a hue used as the fill behind a badge or a selection. */
 export const TINT_OPACITY = 0.1;
+export const DAY_TINT_OPACITY = 0.14;
 
 export const CARD_SHADOW = '0 2px 12px rgba(15, 23, 42, 0.06)';
 export const OVERLAY_SHADOW = '0 6px 24px rgba(15, 23, 42, 0.2)';

@@ -16,7 +16,11 @@ export const timestampSchema = z.iso.datetime({ offset: true });
 const idSchema = z.string().regex(/^[\w:-]+$/);
 
 function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().overwrite(sanitizeText).max(maxLength);
+  // Zod's `max` counts code points; the limits are in UTF-16 code units.
+  return z
+    .string()
+    .overwrite(sanitizeText)
+    .refine((text) => text.length <= maxLength, `Text exceeds ${maxLength} UTF-16 code units`);
 }
 
 function createIntegerSchema(maximum: number): z.ZodInt {

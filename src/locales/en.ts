@@ -56,7 +56,7 @@ export const en = {
   units: {
     percent: '%{value}%',
     hours: '%{value} h',
-    minutes: '%{value} min',
+    minutes: '%{value}\u00A0min',
     ml: '%{count} ml',
     glass: { one: '%{count} glass', other: '%{count} glasses' },
     days: { one: '%{count} day', other: '%{count} days' },
@@ -230,8 +230,6 @@ export const en = {
     notLoggedBody: 'Add an entry, or mark that there was none.',
     warningSign: 'Warning sign',
     summary: {
-      fibre: { one: '%{count} fibre meal', other: '%{count} fibre meals' },
-      sleep: '%{hours} h sleep',
       stress: 'stress %{level}',
       exercise: '%{minutes} min exercise',
     },
@@ -317,9 +315,9 @@ export const en = {
     banner: 'You logged a warning sign',
     sheetTitle: 'Please have this checked',
     sheetSubtitle: 'Your entry is saved.',
-    reason: 'On %{date} you logged %{symptoms}, with type %{type}.',
+    reason: 'On %{date} you logged %{symptoms}, with type\u00A0%{type}.',
     intro:
-      'Short-lived changes are common. These signs are different: contact a clinician, this soon.',
+      'Short-lived changes are common. The signs below need a clinician, and each heading says how soon.',
     emergencyTitle: 'Call local emergency services if you have',
     emergencyBody:
       'Severe pain, heavy bleeding or fainting, or black or bloody stool with belly pain or dizziness.',
@@ -546,7 +544,7 @@ export const en = {
     body: 'Every entry, day context, personal input, reminder and setting is erased from this phone. Files you have already shared are not affected.',
     backupFirst: 'Make a backup first',
     keyword: 'DELETE',
-    instruction: 'Type %{keyword} to confirm',
+    instruction: 'Type “%{keyword}” to confirm',
     confirm: 'Delete everything',
   },
   appLock: {
@@ -624,7 +622,7 @@ export const en = {
     daysWithoutMovement: 'Logged days with no movement',
     movements: 'Movements logged',
     perWeek: 'Logged per week',
-    perWeekValue: '%{value} over %{days}',
+    perWeekValue: '%{entries} over %{days}',
     dailyMaximum: 'Most in one day',
     share: '%{value} of %{total} (%{percent})',
     stoolForm: 'Stool form (Bristol type)',
@@ -667,10 +665,10 @@ export const en = {
     create: 'Make a backup',
     created: 'The backup file was made',
     spreadsheets: 'Spreadsheets (CSV)',
-    exportEntries: 'Export entries',
-    exportEntriesHint: 'One row for each movement',
-    exportDays: 'Export days',
-    exportDaysHint: 'Day context and personal inputs',
+    exports: {
+      entries: { title: 'Export entries', hint: 'One row for each movement' },
+      days: { title: 'Export days', hint: 'Day context and personal inputs' },
+    },
     exported: 'The CSV file was made',
     promptTitle: 'Keep a copy of your log',
     promptBody: 'Some of it exists only on this phone. A backup lets you bring it to a new one.',
@@ -692,7 +690,7 @@ export const en = {
     updated: { one: '%{count} updated', other: '%{count} updated' },
     unchanged: 'Nothing new',
     rules:
-      'Where both have the same record, the one edited last is kept. Language, theme and water unit follow the backup. App lock stays as it is.',
+      'If an entry or a day is both here and in the backup, the one edited last is kept. Language, theme and water unit follow the backup. App lock stays as it is.',
     overLimitTitle: 'Over a limit',
     entriesOverLimit: {
       one: '%{count} entry is left out, because a day holds 20 (%{dates}).',

@@ -58,7 +58,7 @@ export const sv: Translations = {
   units: {
     percent: '%{value}\u00A0%',
     hours: '%{value} tim',
-    minutes: '%{value} min',
+    minutes: '%{value}\u00A0min',
     ml: '%{count} ml',
     glass: { one: '%{count} glas', other: '%{count} glas' },
     days: { one: '%{count} dag', other: '%{count} dagar' },
@@ -220,7 +220,7 @@ export const sv: Translations = {
       'Fyll i vatten, sömn, stress och annat. Med tiden visar Trender vad som hänger ihop.',
     figures: {
       waterGlasses: 'vatten',
-      fibreMeals: 'fibermål',
+      fibreMeals: 'fiberrikt',
       sleepHours: 'sömn',
       stress: 'stress',
     },
@@ -234,8 +234,6 @@ export const sv: Translations = {
     notLoggedBody: 'Lägg till ett toalettbesök, eller markera att det inte blev något.',
     warningSign: 'Varningstecken',
     summary: {
-      fibre: { one: '%{count} fiberrik måltid', other: '%{count} fiberrika måltider' },
-      sleep: '%{hours} tim sömn',
       stress: 'stress %{level}',
       exercise: '%{minutes} min motion',
     },
@@ -321,9 +319,9 @@ export const sv: Translations = {
     banner: 'Du har registrerat ett varningstecken',
     sheetTitle: 'Det här bör vården bedöma',
     sheetSubtitle: 'Din registrering är sparad.',
-    reason: 'Den %{date} registrerade du %{symptoms}, med typ %{type}.',
+    reason: 'Den %{date} registrerade du %{symptoms}, med typ\u00A0%{type}.',
     intro:
-      'Tillfälliga förändringar är vanliga. Vid de här tecknen ska du däremot kontakta vården, så här snabbt.',
+      'Tillfälliga förändringar är vanliga. Tecknen nedan ska bedömas av vården, och rubriken säger hur snabbt.',
     emergencyTitle: 'Ring det lokala nödnumret vid',
     emergencyBody:
       'Svår smärta, kraftig blödning eller svimning, eller svart eller blodig avföring med magsmärta eller yrsel.',
@@ -545,7 +543,7 @@ export const sv: Translations = {
     body: 'Alla registreringar, ifyllda dagar, egna faktorer, påminnelser och inställningar raderas från telefonen. Filer som du redan har delat påverkas inte.',
     backupFirst: 'Gör en säkerhetskopia först',
     keyword: 'RADERA',
-    instruction: 'Skriv %{keyword} för att bekräfta',
+    instruction: 'Skriv ”%{keyword}” för att bekräfta',
     confirm: 'Radera allt',
   },
   appLock: {
@@ -628,7 +626,7 @@ export const sv: Translations = {
     daysWithoutMovement: 'Varav utan tarmtömning',
     movements: 'Registrerade tarmtömningar',
     perWeek: 'Registrerade per vecka',
-    perWeekValue: '%{value} under %{days}',
+    perWeekValue: '%{entries} på %{days}',
     dailyMaximum: 'Flest på en dag',
     share: '%{value} av %{total} (%{percent})',
     stoolForm: 'Avföringens form (Bristoltyp)',
@@ -671,10 +669,10 @@ export const sv: Translations = {
     create: 'Gör en säkerhetskopia',
     created: 'Säkerhetskopian har skapats',
     spreadsheets: 'Kalkylark (CSV)',
-    exportEntries: 'Exportera registreringar',
-    exportEntriesHint: 'En rad per toalettbesök',
-    exportDays: 'Exportera dagar',
-    exportDaysHint: 'Din dag och egna faktorer',
+    exports: {
+      entries: { title: 'Exportera registreringar', hint: 'En rad per toalettbesök' },
+      days: { title: 'Exportera dagar', hint: 'Din dag och egna faktorer' },
+    },
     exported: 'CSV-filen har skapats',
     promptTitle: 'Spara en kopia av dagboken',
     promptBody:

@@ -53,6 +53,7 @@ export function CoachMessageList({ records }: { records: RecentRecords }): React
       {messages.length === 0 && (
         <MessageCard
           icon="leaf"
+          tileIcons={['bulb', 'water', 'nutrition', 'happy']}
           title={t(`coach.empty.${emptyState}.title`)}
           body={t(`coach.empty.${emptyState}.body`)}
         >

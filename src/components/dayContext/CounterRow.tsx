@@ -9,7 +9,7 @@ import { joinParts, MISSING_VALUE } from '@/utils/text';
 
 type CounterRowProps = BadgeStyle & {
   name: string;
-  unit: string;
+  unit?: string;
   value: number | null;
   /** Defaults to `value`. */
   displayedValue?: number | null;

@@ -52,7 +52,7 @@ export function DailyFactorsCard({
       <CounterRow
         {...FACTOR_BADGES.fibreMeals}
         name={t('factors.fibreMeals')}
-        unit={t('factorUnits.fibreMeals')}
+
         value={fibre.value}
         maximum={MAX_FIBRE_MEALS}
         isNullable

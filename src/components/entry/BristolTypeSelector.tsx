@@ -42,7 +42,7 @@ export const BristolTypeSelector = memo(function BristolTypeSelector({
               ? { backgroundColor: createTint(hue), borderColor: hue }
               : { backgroundColor: colors.card, borderColor: colors.border }
           }
-          className="grow items-center rounded-2xl border-[1.5px] py-2"
+          className={`grow items-center rounded-2xl ${isSelected ? 'border-2 py-2' : 'border py-[9px]'}`}
         >
           <BristolIcon bristolType={bristolType} width={54} />
           <AppText variant="action">{title}</AppText>

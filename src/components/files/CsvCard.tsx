@@ -11,8 +11,8 @@ import { useTask } from '@/hooks/useTask';
 import { shareCsv, type CsvExportKind } from '@/operations/csv';
 
 const EXPORTS = [
-  { kind: 'entries', icon: 'list-outline', titleKey: 'backup.exportEntries' },
-  { kind: 'days', icon: 'calendar-outline', titleKey: 'backup.exportDays' },
+  { kind: 'entries', icon: 'list-outline' },
+  { kind: 'days', icon: 'calendar-outline' },
 ] as const;
 
 export function CsvCard(): ReactNode {
@@ -32,12 +32,12 @@ export function CsvCard(): ReactNode {
     <>
       <ErrorText message={task.error && t('errors.fileWriteFailed')} />
       <ListCard title={t('backup.spreadsheets')}>
-        {EXPORTS.map(({ kind, icon, titleKey }) => (
+        {EXPORTS.map(({ kind, icon }) => (
           <LinkRow
             key={kind}
             icon={icon}
-            title={t(titleKey)}
-            subtitle={t(`${titleKey}Hint`)}
+            title={t(`backup.exports.${kind}.title`)}
+            subtitle={t(`backup.exports.${kind}.hint`)}
             isBusy={task.status === 'pending' && lastKind === kind}
             onPress={() => task.run(() => handleExport(kind))}
           />

@@ -67,7 +67,7 @@ export function RestorePreview({ backup, plan }: RestorePreviewProps): ReactNode
       {overLimitText ? (
         <Notice
           icon="warning"
-          color="warning"
+          color="hard"
           title={t('restore.overLimitTitle')}
           body={overLimitText}
         />

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BristolIcon } from '@/components/bristol/BristolIcon';
-import { Icon } from '@/components/ui/Icon';
-import { Illustration } from '@/components/ui/Illustration';
+import { IconIllustration } from '@/components/ui/IconIllustration';
 import { TintedView } from '@/components/ui/TintedView';
 import { BRISTOL_TYPES, getBristolGroup } from '@/domain/bristol';
 import type { GuideId } from '@/domain/guides';
@@ -28,14 +27,5 @@ export function GuideIllustration({ guideId }: { guideId: GuideId }): ReactNode 
       </View>
     );
   }
-  const { icon, color, tileIcons } = GUIDE_STYLES[guideId];
-  return (
-    <Illustration
-      icon={icon}
-      color={color}
-      tiles={tileIcons.map((name) => (
-        <Icon key={name} name={name} size={26} color={color} />
-      ))}
-    />
-  );
+  return <IconIllustration {...GUIDE_STYLES[guideId]} />;
 }

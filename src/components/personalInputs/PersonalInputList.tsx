@@ -32,6 +32,7 @@ export function PersonalInputList({ inputs }: { inputs: PersonalInput[] }): Reac
     return (
       <MessageCard
         icon="pricetags"
+        tileIcons={['cafe', 'wine', 'ice-cream', 'flame']}
         title={t('personalInputs.emptyTitle')}
         body={t('personalInputs.emptyBody')}
       >

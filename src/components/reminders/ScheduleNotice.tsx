@@ -17,7 +17,7 @@ export function ScheduleNotice({ hasEnabledReminder }: { hasEnabledReminder: boo
   return (
     <Notice
       icon="notifications-off"
-      color="warning"
+      color="hard"
       title={t(`reminders.notices.${status}.title`)}
       body={t(`reminders.notices.${status}.body`)}
     >

@@ -10,6 +10,7 @@ const VARIANT_CLASSES = {
   action: 'font-display text-[15px] leading-[22px]',
   body: 'text-[15px] leading-[22px]',
   strong: 'text-[15px] leading-[22px] font-medium',
+  chip: 'text-[14px] leading-[20px] font-medium',
   secondary: 'text-[13px] leading-[18px]',
   caption: 'text-[12px] leading-[16px]',
   label: 'text-[12px] leading-[16px] font-semibold uppercase tracking-[0.5px]',

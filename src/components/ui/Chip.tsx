@@ -26,15 +26,18 @@ export function Chip({
   ...selectableProps
 }: ChipProps): ReactNode {
   const { isSelected } = selectableProps;
-  const stateClasses = isSelected ? SELECTED_CLASSES[tone] : 'border-border bg-card';
+  // The check mark takes its width from the padding, so that selecting a chip moves no other chip.
+  const stateClasses = isSelected
+    ? `pl-1.5 pr-2 ${SELECTED_CLASSES[tone]}`
+    : 'border-border bg-card px-[15px]';
   return (
     <Selectable
       aria-label={accessibilityLabel}
-      className={`min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-[22px] border px-3.5 py-1 ${stateClasses}`}
+      className={`min-w-11 max-w-full flex-row items-center justify-center gap-0.5 rounded-[22px] border py-1 ${stateClasses}`}
       {...selectableProps}
     >
-      {isSelected && <Icon name="checkmark" size={16} color={tone} />}
-      <AppText variant="strong" tone={isSelected ? tone : 'foreground'} className="shrink">
+      {isSelected && <Icon name="checkmark" size={14} color={tone} />}
+      <AppText variant="chip" tone={isSelected ? tone : 'foreground'} className="shrink">
         {label}
       </AppText>
     </Selectable>

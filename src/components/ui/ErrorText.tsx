@@ -11,7 +11,7 @@ export function ErrorText({ message }: { message?: string | null }): ReactNode {
   if (!message) return null;
   return (
     <View accessible role="alert" className="flex-row gap-1.5">
-      <Icon name="alert-circle" size={18} color="destructive" />
+      <Icon name="alert-circle" size={16} color="destructive" />
       <AppText variant="secondary" tone="destructive" className="shrink font-medium">
         {message}
       </AppText>

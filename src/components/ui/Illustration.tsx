@@ -24,7 +24,10 @@ type IllustrationProps = {
 export function Illustration({ icon, color, tiles }: IllustrationProps): ReactNode {
   const { colors, cardShadow } = useTheme();
   return (
-    <View aria-hidden className="h-[200px] w-[272px] items-center justify-center self-center">
+    <View
+      aria-hidden
+      className="h-[200px] w-[272px] max-w-full items-center justify-center self-center"
+    >
       <TintedView
         color={color}
         className="h-[200px] w-[200px] items-center justify-center rounded-full"
@@ -42,7 +45,7 @@ export function Illustration({ icon, color, tiles }: IllustrationProps): ReactNo
         <View
           key={index}
           style={cardShadow}
-          className={`absolute h-[52px] w-[60px] items-center justify-center rounded-2xl bg-card ${TILE_POSITION_CLASSES[index]}`}
+          className={`absolute h-[52px] w-[60px] items-center justify-center rounded-2xl border border-border/50 bg-card ${TILE_POSITION_CLASSES[index]}`}
         >
           {tile}
         </View>

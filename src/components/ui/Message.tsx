@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import type { IconName } from './Icon';
 import { IconBadge, type BadgeStyle } from './IconBadge';
+import { IconIllustration } from './IconIllustration';
 
 export type MessageProps = Partial<BadgeStyle> & {
-  /** Displayed in place of a badge. */
+  /** Turns the badge into an illustration with these icons around it. */
+  tileIcons?: IconName[];
+  /** Displayed when `icon` is not set. */
   illustration?: ReactNode;
   title: string;
   body?: string;
@@ -16,16 +20,21 @@ export type MessageProps = Partial<BadgeStyle> & {
 export function Message({
   icon,
   color = 'primary',
+  tileIcons,
   illustration,
   title,
   body,
   children,
 }: MessageProps): ReactNode {
+  function renderImage(): ReactNode {
+    if (!icon) return illustration;
+    if (tileIcons) return <IconIllustration icon={icon} color={color} tileIcons={tileIcons} />;
+    return <IconBadge icon={icon} color={color} size="large" />;
+  }
+
   return (
     <View className="gap-3">
-      <View className="items-center">
-        {icon ? <IconBadge icon={icon} color={color} size="large" /> : illustration}
-      </View>
+      <View className="items-center">{renderImage()}</View>
       <View className="gap-1 pb-1">
         <AppText variant="heading" role="heading" className="text-center">
           {title}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ColorToken } from '@/constants/theme';
+import { DAY_TINT_OPACITY, type ColorToken } from '@/constants/theme';
 import { useLocale } from '@/context/LocaleContext';
 import {
   addMonths,
@@ -18,8 +18,6 @@ import { capitalizeText } from '@/utils/text';
 import { CalendarHeader } from './CalendarHeader';
 import { GridText } from './GridText';
 import { Selectable } from './Selectable';
-
-const DAY_TINT_OPACITY = 0.14;
 
 export type DayDecoration = { label: string; color: ColorToken | null; content: ReactNode };
 

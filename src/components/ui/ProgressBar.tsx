@@ -12,7 +12,7 @@ export function ProgressBar({ fraction, color = 'primary' }: ProgressBarProps): 
   return (
     <View className="h-2.5 overflow-hidden rounded-full bg-muted">
       <View
-        className="h-full rounded-full"
+        className={`h-full rounded-full ${fraction > 0 ? 'min-w-2.5' : 'min-w-0'}`}
         style={{ width: `${fraction * 100}%`, backgroundColor: colors[color] }}
       />
     </View>

@@ -39,6 +39,11 @@ export function SelectField<Value>({
   }));
   const borderStyle = { borderWidth: 1, borderColor: colors.border, borderRadius: 12 };
 
+  function selectItem(item: Item<Value>): void {
+    dropdown.current?.close();
+    onChange(item.option);
+  }
+
   function selectAdjacent(step: number): void {
     const item = items[options.indexOf(value) + step];
     if (item) onChange(item.option);
@@ -56,7 +61,10 @@ export function SelectField<Value>({
         labelField="label"
         valueField="key"
         value={String(value)}
-        onChange={(item: Item<Value>) => onChange(item.option)}
+        // Without confirmSelectItem, the library displays a choice even if `value` does not change.
+        confirmSelectItem
+        onConfirmSelectItem={selectItem}
+        onChange={selectItem}
         placeholder=""
         inverted={false}
         maxHeight={286}

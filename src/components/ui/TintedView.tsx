@@ -11,11 +11,11 @@ type TintedViewProps = Omit<ViewProps, 'style'> & { color: ColorToken };
 
 /** Fills with a tint of `color`. The `border` class adds an outline in the same hue. */
 export function TintedView({ color, ...viewProps }: TintedViewProps): ReactNode {
-  const hex = useTheme().colors[color];
-  return (
-    <View
-      style={{ backgroundColor: createTint(hex), borderColor: createTint(hex, BORDER_OPACITY) }}
-      {...viewProps}
-    />
-  );
+  const { colors } = useTheme();
+  const hex = colors[color];
+  const style =
+    color === 'muted-foreground'
+      ? { backgroundColor: colors.muted, borderColor: colors.border }
+      : { backgroundColor: createTint(hex), borderColor: createTint(hex, BORDER_OPACITY) };
+  return <View style={style} {...viewProps} />;
 }

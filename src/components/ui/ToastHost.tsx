@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,11 +47,13 @@ export function ToastHost(): ReactNode {
           style={{ boxShadow: OVERLAY_SHADOW }}
           className="flex-row items-center gap-3 rounded-2xl border border-border bg-card px-3 py-2.5"
         >
-          <RowLabel
-            icon={isError ? 'alert-circle' : 'checkmark-circle'}
-            color={isError ? 'destructive' : 'primary'}
-            title={message}
-          />
+          <Pressable accessible={false} onPress={() => setToast(null)} className="flex-1">
+            <RowLabel
+              icon={isError ? 'alert-circle' : 'checkmark-circle'}
+              color={isError ? 'destructive' : 'primary'}
+              title={message}
+            />
+          </Pressable>
           {action && (
             <TextButton
               label={action.label}

@@ -1,6 +1,7 @@
 import {
   createTimestamp,
   formatIsoTime,
+  formatTimestamp,
   padTwoDigits,
   type ClockTime,
   type LocalDate,
@@ -13,18 +14,23 @@ const OFFSET_SUFFIX = / ?(?:z|utc|gmt|(?:utc|gmt)?([+-])(0?\d|1[0-4])(?::?([0-5]
 // 7:05, 7.05, 07:05:30.250, 8:30 pm, 04:21p, 8pm
 const SEPARATED_TIME =
   /^(\d\d?)(?:[:.](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
+// 08:00-08:30 would otherwise be read as a time with a negative offset.
+const TIME_INTERVAL = /(?:^|\s)\d\d?[:.]?\d\d ?-\d/;
 // 0705, 070530
 const COMPACT_TIME = /^(\d\d)(\d\d)(\d\d)?$/;
 
-/** Reads lower-case `timeText` on `date`. Without an offset it is in the runtime's time zone. */
+/** Reads `timeText` on `date`. Without an offset it is in the runtime's time zone. */
 export function parseTime(date: LocalDate, timeText: string): Timestamp | null {
-  const text = timeText.replace(TIME_PREFIX, '').trimEnd();
+  const text = timeText.toLowerCase().replace(/\s+/g, ' ').replace(TIME_PREFIX, '').trimEnd();
+  if (TIME_INTERVAL.test(timeText)) return null;
   const offsetMatch = OFFSET_SUFFIX.exec(text);
   const time = parseClockTime(text.slice(0, offsetMatch?.index));
   if (!time) return null;
   if (!offsetMatch) return createTimestamp(date, time);
 
-  const [, sign = '+', offsetHours = '0', offsetMinutes = '00'] = offsetMatch;
+  const [, sign, offsetHours = '0', offsetMinutes = '00'] = offsetMatch;
+  // "Z" states the instant but not where it was recorded.
+  if (!sign) return formatTimestamp(Date.parse(`${date}T${formatIsoTime(time)}Z`));
   return `${date}T${formatIsoTime(time)}${sign}${padTwoDigits(offsetHours)}:${offsetMinutes}`;
 }
 

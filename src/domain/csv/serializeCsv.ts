@@ -98,7 +98,7 @@ function serializeRows(rows: Cell[][], language: Language): string {
     delimiter,
     escapeFormulae: FORMULA_PATTERN,
     // A spreadsheet that splits at another delimiter must not find a cell boundary inside a note.
-    quotes: (cell: Cell) => typeof cell === 'string' && /[,;\t]/.test(cell),
+    quotes: (cell: Cell) => typeof cell === 'string' && /[,;\t]\D/.test(cell),
   });
   return BYTE_ORDER_MARK + csvText;
 }

@@ -5,8 +5,8 @@ export type DailySeries = (number | null)[];
 export type PairedValues = { xValues: number[]; yValues: number[] };
 
 const MIN_AUTOCORRELATION_PAIRS = 3;
-/** Keeps `Math.atanh` finite for a perfect correlation. */
-const MAX_CORRELATION = 0.999999;
+/** Keeps the test statistic finite for a perfect correlation. */
+const MIN_UNEXPLAINED_SHARE = 1e-6;
 
 /** Pairs each value of `xSeries` with the value of `ySeries` that is `lagDays` later. */
 export function pairSeries(
@@ -48,10 +48,13 @@ export function computeEffectiveSampleSize(
   return (pairCount * (1 - product)) / (1 + product);
 }
 
-/** Two-sided p-value of a correlation, by Fisher's z-transformation. */
+/**
+ * Two-sided p-value of a correlation, by the likelihood-ratio test with Bartlett's correction.
+ * Fisher's z understates small p-values at the sample sizes of a 30-day diary.
+ */
 export function computePValue(correlation: number, sampleSize: number): number {
-  const fisherZ = Math.atanh(Math.min(Math.abs(correlation), MAX_CORRELATION));
-  const zScore = fisherZ * Math.sqrt(Math.max(0, sampleSize - 3));
+  const unexplainedShare = Math.max(1 - correlation ** 2, MIN_UNEXPLAINED_SHARE);
+  const zScore = Math.sqrt(Math.max(0, sampleSize - 2.5) * -Math.log(unexplainedShare));
   // cumulativeStdNormalProbability uses a table that ends at p = 0.002, above the corrected level.
   return 1 - errorFunction(zScore / Math.SQRT2);
 }

@@ -77,7 +77,7 @@ function listFrequencyRows(
   const { loggedDayCount, unloggedDayCount } = trends;
   const figures = describeKeyFigures(locale, trends);
   const perWeekBasis = t('report.perWeekValue', {
-    value: trends.entryCount,
+    entries: t('units.entries', { count: trends.entryCount }),
     days: t('units.days', { count: loggedDayCount + unloggedDayCount }),
   });
   return [

@@ -1,0 +1,54 @@
+import { buildReminder } from '@test/builders';
+import { createTestServices } from '@test/services';
+
+import { deleteAllData } from './deleteAllData';
+import { saveReminder } from './reminders';
+import { rescheduleReminders } from './rescheduleReminders';
+
+const REMINDER = buildReminder({ id: 'morning', weekdays: [1, 2, 3, 4, 5, 6] });
+
+async function createPermittedServices() {
+  const services = await createTestServices({ reminders: [REMINDER] });
+  services.notifications.permission = 'granted';
+  return services;
+}
+
+test('six launches leave a Monday–Saturday reminder with six notifications', async () => {
+  const services = await createPermittedServices();
+  for (let launchIndex = 0; launchIndex < 6; launchIndex += 1) await rescheduleReminders(services);
+  expect(services.notifications.scheduled.size).toBe(6);
+});
+
+test('overlapping reschedules around an edit leave only the edited schedule', async () => {
+  const services = await createPermittedServices();
+  await Promise.all([
+    rescheduleReminders(services),
+    rescheduleReminders(services),
+    saveReminder(services, { ...REMINDER, weekdays: [7] }).then(() =>
+      rescheduleReminders(services),
+    ),
+  ]);
+  expect(await services.notifications.listScheduledIds()).toEqual(['morning:7']);
+});
+
+test('stores the notification ids on the reminder', async () => {
+  const services = await createPermittedServices();
+  await rescheduleReminders(services);
+  expect((await services.store.get('reminders', 'morning')).osNotificationIds).toEqual(
+    [1, 2, 3, 4, 5, 6].map((weekday) => `morning:${weekday}`),
+  );
+});
+
+test('cancels the notifications when permission is withdrawn', async () => {
+  const services = await createPermittedServices();
+  await rescheduleReminders(services);
+  services.notifications.permission = 'blocked';
+  await rescheduleReminders(services);
+  expect(services.notifications.scheduled.size).toBe(0);
+});
+
+test('deleting all data during a reschedule leaves no notification', async () => {
+  const services = await createPermittedServices();
+  await Promise.all([rescheduleReminders(services), deleteAllData(services)]);
+  expect(services.notifications.scheduled.size).toBe(0);
+});
