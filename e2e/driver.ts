@@ -41,11 +41,11 @@ export function createDriver(page: Page, language: Language): Driver {
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
 
     async assertInViewport(name) {
-      const isHit = await findControl(name).evaluate((element) => {
+      const isVisible = await findControl(name).evaluate((element) => {
         const { x, width, bottom } = element.getBoundingClientRect();
-        return element.contains(document.elementFromPoint(x + width / 2, bottom - 1));
+        return document.elementsFromPoint(x + width / 2, bottom - 1).includes(element);
       });
-      assert.ok(isHit, `Control "${name}" is covered or outside the viewport`);
+      assert.ok(isVisible, `The bottom edge of control "${name}" is not visible`);
     },
 
     async chooseFile(filePath) {

@@ -1,10 +1,11 @@
-import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { chromium, type Browser } from 'playwright-core';
 import serveHandler from 'serve-handler';
 import which from 'which';
+
+import { runExpo } from './runExpo';
 
 const BUILD_DIRECTORY = 'dev/dist';
 const CHROMIUM_FLAGS = [
@@ -19,10 +20,7 @@ const CHROMIUM_FLAGS = [
 export type Preview = { browser: Browser; origin: string };
 
 export function buildPreview(): void {
-  execSync('npx expo export --platform web --output-dir dist dev', {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-  });
+  runExpo('export --platform web --output-dir dist dev');
 }
 
 /** Serves the built preview on loopback and runs `task` with a headless Chromium. */

@@ -7,13 +7,16 @@ const FIXTURE_DIRECTORY = 'test/fixtures';
 
 /** Each scenario starts from a fresh install. */
 export const SCENARIOS: Record<string, Scenario> = {
-  async onboarding({ t, press }, capture) {
+  async onboarding({ t, page, press }, capture) {
     await capture('privacy');
     await press(t('onboarding.next'));
     await capture('bristol');
     await press(t('onboarding.next'), t('onboarding.accept'));
     await capture('disclaimer');
-    await press(t('onboarding.continue'));
+    await press(t('onboarding.continue'), t('today.contextAction'), t('factors.sleepHours'));
+    await capture('empty-day-context');
+    await page.keyboard.press('Escape');
+    await press(t('common.close'));
     for (const tab of ['today', 'trends', 'coach'] as const) {
       await press(t(`tabs.${tab}`));
       await capture(`empty-${tab}`);

@@ -1,8 +1,8 @@
-import { execSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { runExpo } from '../e2e/runExpo';
 import { dependencies } from '../package.json';
 
 const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -29,11 +29,7 @@ beforeAll(() => {
     path.join(projectDirectory, 'node_modules'),
     'junction',
   );
-  execSync('npx expo prebuild --no-install', {
-    cwd: projectDirectory,
-    stdio: 'pipe',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-  });
+  runExpo('prebuild --no-install', { cwd: projectDirectory, stdio: 'pipe' });
 });
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BRISTOL_TYPES } from '@/domain/bristol';
 import { addDays, addMinutes } from '@/domain/dates';
@@ -28,7 +28,7 @@ const SPECIAL_TEXT = [
   '%{name}',
 ];
 
-export function createTextArbitrary(maxLength: number) {
+function createTextArbitrary(maxLength: number) {
   const unit = fc.oneof(
     fc.constantFrom(...SPECIAL_TEXT),
     fc.string({ unit: 'binary', maxLength: 2 }),
@@ -37,7 +37,7 @@ export function createTextArbitrary(maxLength: number) {
 }
 
 /** Within the nine days before NOW, in four time zones. */
-export const timestampArbitrary = fc
+const timestampArbitrary = fc
   .tuple(fc.nat(8 * 24 * 60), fc.constantFrom('+01:00', '-08:00', '+11:00', '+05:45'))
   .map(([minuteCount, offset]) => addMinutes(`2027-01-08T05:00:30${offset}`, -minuteCount));
 

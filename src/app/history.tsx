@@ -30,7 +30,7 @@ export default function HistoryScreen(): ReactNode {
   const viewControl = (
     <SegmentedControl
       label={t('history.view')}
-      segmentWidth={68}
+      segmentWidth={64}
       options={VIEWS}
       getOptionLabel={(option) => t(`history.${option}`)}
       value={view}

@@ -9,8 +9,6 @@ export const NUMERIC_CONTEXT_FIELDS = [
   'exerciseMin',
 ] as const;
 
-export type NumericContextField = (typeof NUMERIC_CONTEXT_FIELDS)[number];
-
 export const EMPTY_DAY_CONTEXT_DRAFT: DayContextDraft = {
   waterGlasses: null,
   fibreMeals: null,

@@ -1,4 +1,4 @@
-export type ValidationErrorCode =
+type ValidationErrorCode =
   | 'futureTime'
   | 'dailyEntryLimit'
   | 'activeInputLimit'

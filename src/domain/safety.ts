@@ -18,7 +18,7 @@ export type CareAdvice = {
   date: LocalDate;
 };
 
-export const RED_FLAG_WINDOW_HOURS = 168;
+const RED_FLAG_WINDOW_HOURS = 168;
 const EMERGENCY_WINDOW_HOURS = 24;
 const PAIN_SYMPTOMS: SymptomCode[] = ['painModerate', 'cramping'];
 

@@ -11,8 +11,6 @@ type Layout = {
 
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
-  return {
-    isCompact: width / Math.max(1, fontScale) < COMPACT_WIDTH,
-    isLargeText: fontScale >= LARGE_FONT_SCALE,
-  };
+  const isLargeText = fontScale >= LARGE_FONT_SCALE;
+  return { isCompact: isLargeText || width / Math.max(1, fontScale) < COMPACT_WIDTH, isLargeText };
 }

@@ -428,8 +428,9 @@ export const en = {
       },
       mostlyTypical: {
         title: 'Mostly types 3–4 this week',
-        step: 'Your stool form has mostly been typical. Note what a day like this looks like in Day context.',
-        caution: 'This is about form only. Other symptoms still deserve attention.',
+        step: 'Fill in Day context today, so that you have a week like this to compare with.',
+        caution:
+          'Typical form is only part of the picture. Other symptoms still deserve attention.',
       },
     },
     reasons: {

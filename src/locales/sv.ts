@@ -427,8 +427,9 @@ export const sv: Translations = {
       },
       mostlyTypical: {
         title: 'Mest typ 3–4 den här veckan',
-        step: 'Avföringen har oftast haft vanlig form. Skriv gärna i Din dag hur en sådan dag ser ut.',
-        caution: 'Det här gäller bara formen. Andra symtom ska fortfarande tas på allvar.',
+        step: 'Fyll gärna i Din dag idag, så har du en sådan här vecka att jämföra med.',
+        caution:
+          'Vanlig form är bara en del av bilden. Andra symtom ska fortfarande tas på allvar.',
       },
     },
     reasons: {
@@ -532,7 +533,7 @@ export const sv: Translations = {
     language: 'Språk',
     languages: { en: 'English', sv: 'Svenska' },
     theme: 'Tema',
-    themes: { system: 'Som telefonen', light: 'Ljust', dark: 'Mörkt' },
+    themes: { system: 'Automatiskt', light: 'Ljust', dark: 'Mörkt' },
     waterUnit: 'Enhet för vatten',
     waterUnits: { glass: 'Glas', ml: 'Milliliter' },
     version: 'Version',

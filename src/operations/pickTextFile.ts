@@ -2,7 +2,7 @@ import { ValidationError } from '@/domain/errors';
 import { MAX_FILE_SIZE_BYTES } from '@/domain/limits';
 import type { Services } from '@/services/Services';
 
-export type TextFile = { name: string; text: string };
+type TextFile = { name: string; text: string };
 
 /** Resolves to null when the user cancels. */
 export async function pickTextFile({ files }: Services): Promise<TextFile | null> {

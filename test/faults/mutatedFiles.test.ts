@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseBackup } from '@/domain/backup/backupFile';
 import { ValidationError } from '@/domain/errors';

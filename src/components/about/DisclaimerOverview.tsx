@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { RowLabel } from '@/components/ui/RowLabel';
 import { useLocale } from '@/context/LocaleContext';
+import { useLayout } from '@/hooks/useLayout';
 
 const TILE_ICONS = [
   { name: 'stats-chart', color: 'soft' },
@@ -16,15 +17,20 @@ const TILE_ICONS = [
 
 export function DisclaimerOverview(): ReactNode {
   const { t } = useLocale();
+  // On a small screen the disclaimer comes first, so that it is visible above "I understand".
+  const { isCompact } = useLayout();
+  const illustration = (
+    <Illustration
+      icon="leaf"
+      color="primary"
+      tiles={TILE_ICONS.map((icon) => (
+        <Icon key={icon.name} size={26} {...icon} />
+      ))}
+    />
+  );
   return (
     <View className="gap-4 pt-3">
-      <Illustration
-        icon="leaf"
-        color="primary"
-        tiles={TILE_ICONS.map((icon) => (
-          <Icon key={icon.name} size={26} {...icon} />
-        ))}
-      />
+      {!isCompact && illustration}
       <View>
         <AppText variant="display" role="heading">
           {t('onboarding.disclaimerTitle')}
@@ -43,6 +49,7 @@ export function DisclaimerOverview(): ReactNode {
         title={t('disclaimer.care.title')}
         subtitle={t('disclaimer.care.body')}
       />
+      {isCompact && illustration}
     </View>
   );
 }

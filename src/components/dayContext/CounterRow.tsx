@@ -29,13 +29,13 @@ export function CounterRow({
   const { name, value } = stepperProps;
   const valueText = value === null ? null : formatNumber(displayedValue ?? value);
   const subtitle = value === null ? t('common.notRecorded') : unit;
+  const spokenValue = joinParts([valueText, subtitle], ' ');
   return (
     <ControlRow isWide icon={icon} color={color} title={name} subtitle={subtitle}>
-      <Stepper {...stepperProps}>
+      <Stepper {...stepperProps} valueText={spokenValue}>
         <AppText
           variant="heading"
-          aria-label={`${name}, ${joinParts([valueText, subtitle], ' ')}`}
-          aria-live="polite"
+          aria-label={`${name}, ${spokenValue}`}
           tone={valueText ? 'foreground' : 'muted-foreground'}
           className="min-w-[52px] text-center"
         >

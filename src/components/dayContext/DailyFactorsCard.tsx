@@ -20,6 +20,7 @@ import { CounterRow } from './CounterRow';
 import { ExerciseRow } from './ExerciseRow';
 import { FACTOR_BADGES } from './factorBadges';
 
+const COMMON_SLEEP_HOURS = 6.5;
 const SLEEP_OPTIONS = Array.from(
   { length: MAX_SLEEP_HOURS / SLEEP_STEP_HOURS + 1 },
   (_, index) => index * SLEEP_STEP_HOURS,
@@ -68,6 +69,9 @@ export function DailyFactorsCard({
           value === null ? t('common.notRecorded') : t('units.hours', { value })
         }
         value={sleep.value}
+        initialScrollIndex={
+          sleep.value === null ? SLEEP_OPTIONS.indexOf(COMMON_SLEEP_HOURS) : undefined
+        }
         onChange={sleep.onChange}
       />
       <SelectRow

@@ -35,6 +35,8 @@ export function ExerciseRow({ control }: { control: Control<DayContextFormValues
   const name = t('factors.exerciseMin');
   const unit = t('factorUnits.exerciseMin');
   const isNumeric = !Number.isNaN(field.value);
+  const inputText = isNumeric ? String(field.value ?? '') : typedText;
+  const subtitle = field.value === null ? t('common.notRecorded') : unit;
 
   function handleChangeText(text: string): void {
     setTypedText(text);
@@ -44,23 +46,19 @@ export function ExerciseRow({ control }: { control: Control<DayContextFormValues
 
   return (
     <View className={fieldState.error ? 'pb-2.5' : ''}>
-      <ControlRow
-        isWide
-        {...FACTOR_BADGES.exerciseMin}
-        title={name}
-        subtitle={field.value === null ? t('common.notRecorded') : unit}
-      >
+      <ControlRow isWide {...FACTOR_BADGES.exerciseMin} title={name} subtitle={subtitle}>
         <Stepper
           name={name}
           value={isNumeric ? field.value : null}
           maximum={MAX_EXERCISE_MINUTES}
+          valueText={`${inputText} ${subtitle}`}
           step={STEP_MINUTES}
           isNullable
           onChange={field.onChange}
         >
           <TextInput
             aria-label={`${name}, ${unit}`}
-            value={isNumeric ? String(field.value ?? '') : typedText}
+            value={inputText}
             onChangeText={handleChangeText}
             inputMode="numeric"
             maxLength={4}

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
-import { IconButton } from '@/components/ui/IconButton';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { TimePickerSheet } from '@/components/ui/TimePickerSheet';
+import { TimeStepper } from '@/components/ui/TimeStepper';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/context/LocaleContext';
 import {
@@ -21,6 +21,7 @@ import {
   type Timestamp,
 } from '@/domain/dates';
 import { useNow } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
 import { describeFullDate } from '@/utils/describeDates';
 
 type OccurredAtEditorProps = { value: Timestamp; onChange: (occurredAt: Timestamp) => void };
@@ -29,12 +30,15 @@ export function OccurredAtEditor({ value, onChange }: OccurredAtEditorProps): Re
   const locale = useLocale();
   const { t } = locale;
   const now = useNow();
+  const { isCompact } = useLayout();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
 
   const today = extractLocalDate(now);
   const maxDate = addDays(today, 1);
   const date = extractLocalDate(value);
   const time = extractClockTime(value);
+  const dateText = describeFullDate(locale, date, today);
+  const timeText = locale.formatTime(time);
   const changeDate = (nextDate: LocalDate): void => onChange(createTimestamp(nextDate, time));
   const closePicker = (): void => setOpenPicker(null);
 
@@ -52,7 +56,7 @@ export function OccurredAtEditor({ value, onChange }: OccurredAtEditorProps): Re
           <Touchable
             key={minutesAgo}
             onPress={() => onChange(formatTimestamp(getEpochMs(now) - minutesAgo * MS_PER_MINUTE))}
-            className="min-w-11 grow items-center justify-center rounded-full bg-primary/10 px-2"
+            className={`grow items-center justify-center rounded-full bg-primary/10 px-1.5 ${isCompact ? 'min-w-[45%]' : 'min-w-11'}`}
           >
             <AppText variant="secondary" tone="primary" className="font-semibold">
               {label}
@@ -60,45 +64,29 @@ export function OccurredAtEditor({ value, onChange }: OccurredAtEditorProps): Re
           </Touchable>
         ))}
       </View>
-      <View className="flex-row items-center gap-2">
-        <IconButton
-          icon="chevron-back"
-          label={t('time.previousDay')}
-          repeatsWhenHeld
-          onPress={() => changeDate(addDays(date, -1))}
-        />
+      <TimeStepper
+        unit="Day"
+        valueText={dateText}
+        hasNext={date < maxDate}
+        onStep={(step) => changeDate(addDays(date, step))}
+      >
         <PickerButton
           label={t('time.date')}
-          value={describeFullDate(locale, date, today)}
+          value={dateText}
           onPress={() => setOpenPicker('date')}
         />
-        <IconButton
-          icon="chevron-forward"
-          label={t('time.nextDay')}
-          repeatsWhenHeld
-          isDisabled={date >= maxDate}
-          onPress={() => changeDate(addDays(date, 1))}
-        />
-      </View>
-      <View className="flex-row items-center gap-2">
-        <IconButton
-          icon="remove"
-          label={t('time.previousMinute')}
-          repeatsWhenHeld
-          onPress={() => onChange(addMinutes(value, -1))}
-        />
+      </TimeStepper>
+      <TimeStepper
+        unit="Minute"
+        valueText={timeText}
+        onStep={(step) => onChange(addMinutes(value, step))}
+      >
         <PickerButton
           label={t('time.time')}
-          value={locale.formatTime(time)}
+          value={timeText}
           onPress={() => setOpenPicker('time')}
         />
-        <IconButton
-          icon="add"
-          label={t('time.nextMinute')}
-          repeatsWhenHeld
-          onPress={() => onChange(addMinutes(value, 1))}
-        />
-      </View>
+      </TimeStepper>
       {openPicker === 'date' && (
         <DatePickerSheet
           value={date}

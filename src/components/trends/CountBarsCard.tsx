@@ -27,13 +27,13 @@ export function CountBarsCard({ title, subtitle, bars }: CountBarsCardProps): Re
           aria-label={`${label}, ${t('units.entries', { count })}`}
           className={isLargeText ? '' : 'flex-row items-center gap-2'}
         >
-          <View className={`flex-row items-center gap-2 ${isLargeText ? '' : 'w-[45%]'}`}>
+          <View className={`flex-row items-center gap-2 ${isLargeText ? '' : 'w-2/5'}`}>
             {icon}
             <AppText variant="secondary" tone="foreground" className="shrink">
               {label}
             </AppText>
           </View>
-          <View className="grow flex-row items-center gap-2">
+          <View className={`flex-row items-center gap-2 ${isLargeText ? '' : 'flex-1'}`}>
             <View className="flex-1">
               <ProgressBar fraction={count / maxCount} color={color} />
             </View>

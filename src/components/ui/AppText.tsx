@@ -26,7 +26,7 @@ const TONE_CLASSES = {
   info: 'text-info',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextTone = keyof typeof TONE_CLASSES;
 
 const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label'];

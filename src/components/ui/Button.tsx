@@ -14,7 +14,7 @@ const VARIANTS = {
   destructiveOutline: { className: 'border-destructive/30', tone: 'destructive' },
 } satisfies Record<string, { className: string; tone: TextTone }>;
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

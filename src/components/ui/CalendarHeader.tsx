@@ -20,13 +20,14 @@ export function CalendarHeader({ title, unit, hasNext, onStep }: CalendarHeaderP
       <IconButton
         variant="plain"
         icon="chevron-back"
+        valueText={title}
         label={t(`time.previous${unit}`)}
         onPress={() => onStep(-1)}
       />
       <AppText
         variant="subheading"
         role="heading"
-        aria-live="polite"
+
         className="flex-1 text-center"
       >
         {title}
@@ -34,6 +35,7 @@ export function CalendarHeader({ title, unit, hasNext, onStep }: CalendarHeaderP
       <IconButton
         variant="plain"
         icon="chevron-forward"
+        valueText={title}
         label={t(`time.next${unit}`)}
         isDisabled={!hasNext}
         onPress={() => onStep(1)}

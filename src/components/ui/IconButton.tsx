@@ -14,6 +14,8 @@ const VARIANTS = {
 type IconButtonProps = {
   icon: IconName;
   label: string;
+  /** The value that the button changes, which a screen reader speaks after each press. */
+  valueText?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   isDisabled?: boolean;
@@ -23,6 +25,7 @@ type IconButtonProps = {
 export function IconButton({
   icon,
   label,
+  valueText,
   onPress,
   variant = 'muted',
   isDisabled,
@@ -44,6 +47,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={valueText}
       disabled={isDisabled}
       onPress={onPress}
       onLongPress={repeatsWhenHeld ? () => setIsHeld(true) : undefined}

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleContext';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenTitle } from './ScreenTitle';
 
 type ModalHeaderProps = { title: string; subtitle?: string; onClose: () => void };
 
@@ -12,16 +12,7 @@ export function ModalHeader({ title, subtitle, onClose }: ModalHeaderProps): Rea
   const { t } = useLocale();
   return (
     <View className="flex-row items-center justify-between gap-2">
-      <View className="shrink">
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" className="-mt-1">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <ScreenTitle title={title} subtitle={subtitle} />
       <IconButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );

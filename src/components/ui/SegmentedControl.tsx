@@ -51,12 +51,15 @@ export function SegmentedControl<Value>({
       style={{ width: segmentWidth && segmentWidth * optionCount * fontScale }}
       className="max-w-full rounded-[14px] border border-border bg-muted"
     >
-      <Animated.View style={[{ position: 'absolute', padding: 3 }, thumbStyle]}>
-        <View
-          style={cardShadow}
-          className="flex-1 rounded-[10px] border border-primary/30 bg-card"
-        />
-      </Animated.View>
+      {/* Yoga resolves a percentage correctly only against a parent of definite size. */}
+      <View className="absolute inset-0">
+        <Animated.View style={[{ padding: 3 }, thumbStyle]}>
+          <View
+            style={cardShadow}
+            className="flex-1 rounded-[10px] border border-primary/30 bg-card"
+          />
+        </Animated.View>
+      </View>
       <View className={isVertical ? '' : 'flex-row'}>
         {options.map((option) => (
           <Selectable

@@ -1,14 +1,18 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { useAppStateListener } from '@/context/useAppStateListener';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { createTint } from '@/utils/color';
 
 import { createAdjustableProps } from './adjustableProps';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const ITEM_HEIGHT = 44;
+const VISIBLE_ITEM_COUNT = 6;
 
 type Item<Value> = { key: string; label: string; option: Value };
 
@@ -17,6 +21,8 @@ export type SelectFieldProps<Value> = {
   options: readonly Value[];
   getOptionLabel: (option: Value) => string;
   value: Value;
+  /** The list opens scrolled to this index instead of to `value`. */
+  initialScrollIndex?: number;
   onChange: (value: Value) => void;
 };
 
@@ -25,9 +31,12 @@ export function SelectField<Value>({
   options,
   getOptionLabel,
   value,
+  initialScrollIndex,
   onChange,
 }: SelectFieldProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
+  const itemHeight = ITEM_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const dropdown = useRef<IDropdownRef>(null);
   // The list is a native modal, which would stay above the lock screen.
   useAppStateListener(() => dropdown.current?.close());
@@ -52,7 +61,7 @@ export function SelectField<Value>({
   // VoiceOver cannot reach the items of the library's list, so the field itself is adjustable.
   return (
     <View
-      className="min-w-[148px]"
+      className={isLargeText ? 'w-full' : 'w-[148px]'}
       {...createAdjustableProps(label, getOptionLabel(value), selectAdjacent)}
     >
       <Dropdown
@@ -67,8 +76,23 @@ export function SelectField<Value>({
         onChange={selectItem}
         placeholder=""
         inverted={false}
-        maxHeight={286}
-        flatListProps={{ accessibilityLabel: label, initialNumToRender: items.length }}
+        maxHeight={(VISIBLE_ITEM_COUNT + 0.5) * itemHeight}
+        autoScroll={false}
+        flatListProps={{
+          accessibilityLabel: label,
+          initialScrollIndex: Math.max(
+            0,
+            Math.min(
+              initialScrollIndex ?? options.indexOf(value) - 2,
+              items.length - VISIBLE_ITEM_COUNT,
+            ),
+          ),
+          getItemLayout: (_items, index) => ({
+            index,
+            length: itemHeight,
+            offset: index * itemHeight,
+          }),
+        }}
         activeColor={createTint(colors.primary)}
         style={{ ...borderStyle, backgroundColor: colors.muted, paddingRight: 10 }}
         containerStyle={{ ...borderStyle, backgroundColor: colors.card, overflow: 'hidden' }}
@@ -82,7 +106,10 @@ export function SelectField<Value>({
         }}
         renderRightIcon={() => <Icon name="chevron-down" size={18} />}
         renderItem={(item: Item<Value>, isSelected) => (
-          <View className="min-h-11 flex-row items-center justify-between px-3 py-2">
+          <View
+            style={{ height: itemHeight }}
+            className="flex-row items-center justify-between px-3"
+          >
             <AppText tone={isSelected ? 'primary' : 'foreground'} className="shrink">
               {item.label}
             </AppText>

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleContext';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { closeScreen } from './navigation';
 import { Screen } from './Screen';
+import { ScreenTitle } from './ScreenTitle';
 import { SplitRow } from './SplitRow';
 
 type StackScreenProps = {
@@ -22,9 +22,7 @@ export function StackScreen({ title, action, footer, children }: StackScreenProp
     <SplitRow className="gap-y-2">
       <View className="shrink flex-row items-center gap-3">
         <IconButton icon="chevron-back" label={t('common.back')} onPress={closeScreen} />
-        <AppText variant="title" role="heading" className="shrink">
-          {title}
-        </AppText>
+        <ScreenTitle title={title} />
       </View>
       {action}
     </SplitRow>

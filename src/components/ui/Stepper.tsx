@@ -11,6 +11,7 @@ type StepperProps = {
   name: string;
   /** Null means "Not recorded". */
   value: number | null;
+  valueText: string;
   maximum: number;
   step?: number;
   /** Allows a step down from 0 to null. */
@@ -23,6 +24,7 @@ type StepperProps = {
 export function Stepper({
   name,
   value,
+  valueText,
   maximum,
   step = 1,
   isNullable,
@@ -42,6 +44,7 @@ export function Stepper({
     <View className="flex-row items-center justify-between gap-1">
       <IconButton
         icon="remove"
+        valueText={valueText}
         label={t('common.decrease', { name: uncapitalizeText(name) })}
         repeatsWhenHeld
         isDisabled={isNullable ? value === null : count === 0}
@@ -50,6 +53,7 @@ export function Stepper({
       {children}
       <IconButton
         icon="add"
+        valueText={valueText}
         variant="tinted"
         label={t('common.increase', { name: uncapitalizeText(name) })}
         repeatsWhenHeld

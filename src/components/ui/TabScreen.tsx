@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { Screen } from './Screen';
+import { ScreenTitle } from './ScreenTitle';
 import { SplitRow } from './SplitRow';
 
 type TabScreenProps = { title: string; subtitle?: string; action?: ReactNode; children: ReactNode };
@@ -11,16 +10,7 @@ export function TabScreen({ title, subtitle, action, children }: TabScreenProps)
   return (
     <Screen hasTabBar>
       <SplitRow className="gap-y-2">
-        <View className="shrink">
-          <AppText variant="display" role="heading">
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="secondary" className="-mt-1">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
+        <ScreenTitle isLarge title={title} subtitle={subtitle} />
         {action}
       </SplitRow>
       {children}

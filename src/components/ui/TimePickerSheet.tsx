@@ -5,10 +5,10 @@ import { padTwoDigits, shiftClockTime, type ClockTime } from '@/domain/dates';
 
 import { Button } from './Button';
 import { GridText } from './GridText';
-import { IconButton } from './IconButton';
 import { NumberGrid } from './NumberGrid';
 import { SegmentedControl } from './SegmentedControl';
 import { Sheet } from './Sheet';
+import { TimeStepper } from './TimeStepper';
 import { TintedView } from './TintedView';
 
 const NOON = 12;
@@ -28,22 +28,16 @@ export function TimePickerSheet({ value, onChange, onClose }: TimePickerSheetPro
 
   return (
     <Sheet title={t('time.chooseTime')} onClose={onClose}>
-      <TintedView color="primary" className="flex-row items-center rounded-2xl border p-2.5">
-        <IconButton
-          icon="remove"
-          label={t('time.previousMinute')}
-          repeatsWhenHeld
-          onPress={() => onChange(shiftClockTime(value, -1))}
-        />
-        <GridText variant="display" aria-live="polite" className="flex-1">
-          {formatTime(value)}
-        </GridText>
-        <IconButton
-          icon="add"
-          label={t('time.nextMinute')}
-          repeatsWhenHeld
-          onPress={() => onChange(shiftClockTime(value, 1))}
-        />
+      <TintedView color="primary" className="rounded-2xl border p-2.5">
+        <TimeStepper
+          unit="Minute"
+          valueText={formatTime(value)}
+          onStep={(step) => onChange(shiftClockTime(value, step))}
+        >
+          <GridText variant="display" className="flex-1">
+            {formatTime(value)}
+          </GridText>
+        </TimeStepper>
       </TintedView>
       {!uses24HourClock && (
         <SegmentedControl

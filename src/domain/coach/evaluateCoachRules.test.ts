@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { diaryArbitrary, PROPERTY_OPTIONS } from '@test/arbitraries';
 import { buildEntries, buildSnapshot, getTimestampHoursAgo, NOW } from '@test/builders';

@@ -4,7 +4,7 @@ import { findIntensity, findSymptom, type CsvField } from './aliases';
 import { unescapeFormula } from './csvTerms';
 import type { CsvColumn } from './readTable';
 
-export type EntryDetails = Omit<EntryDraft, 'occurredAt' | 'bristolType'> & {
+type EntryDetails = Omit<EntryDraft, 'occurredAt' | 'bristolType'> & {
   /** A cell had no known meaning and was appended to `note`. */
   hasUnknownValue: boolean;
 };

@@ -36,7 +36,7 @@ export type ParsedCsv = {
 };
 
 export type InvalidCsv = CsvFileError & { status: 'invalid' };
-export type CsvParseResult = ParsedCsv | { status: 'ambiguousDateOrder' } | InvalidCsv;
+type CsvParseResult = ParsedCsv | { status: 'ambiguousDateOrder' } | InvalidCsv;
 
 type CsvParseOptions = { now: Timestamp; dateOrder?: DateOrder };
 type DatedRow = CsvRow & { dateMatch: DateMatch | null };

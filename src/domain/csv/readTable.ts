@@ -10,7 +10,7 @@ export type CsvFileError = { errorCode: CsvFileErrorCode; lineNumber?: number };
 export type CsvColumn = { header: string; field: CsvField | null };
 /** `lineNumber` is 1-based and counts the line breaks inside quoted cells. */
 export type CsvRow = { lineNumber: number; cells: string[] };
-export type CsvTable = { columns: CsvColumn[]; rows: CsvRow[] };
+type CsvTable = { columns: CsvColumn[]; rows: CsvRow[] };
 
 // Papa Parse's own detection compares the first rows' lengths, which a title row defeats.
 const DELIMITERS = [',', ';', '\t', '|'];

@@ -32,7 +32,7 @@ export function countGroups({ date, entries }: DaySummary): DailyCount {
   return dailyCount;
 }
 
-export function getDailyTotal(day: DailyCount): number {
+function getDailyTotal(day: DailyCount): number {
   return day.hardCount + day.typicalCount + day.softCount + day.looseCount;
 }
 
