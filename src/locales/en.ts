@@ -259,6 +259,7 @@ export const en = {
   dayContext: {
     title: 'Day context',
     lastNight: 'last night',
+    glassUnit: { one: 'glass', other: 'glasses' },
     stressLevels: { '1': 'Calm', '2': 'Low', '3': 'Medium', '4': 'High', '5': 'Very high' },
     exerciseInvalid: 'Enter a whole number from 0 to %{maximum}',
     notApplicable: 'Not applicable',

@@ -263,6 +263,7 @@ export const sv: Translations = {
   dayContext: {
     title: 'Din dag',
     lastNight: 'natten innan',
+    glassUnit: { one: 'glas', other: 'glas' },
     stressLevels: { '1': 'Lugn', '2': 'Låg', '3': 'Medel', '4': 'Hög', '5': 'Mycket hög' },
     exerciseInvalid: 'Ange ett heltal från 0 till %{maximum}',
     notApplicable: 'Inte aktuellt',

@@ -11,9 +11,15 @@ import { ListCard } from '@/components/ui/ListCard';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { APP_VERSION } from '@/constants/appConfig';
 import { useLocale } from '@/context/LocaleContext';
+import { useSettings } from '@/context/SettingsContext';
+import { useNow } from '@/hooks/useClock';
+import { describeElapsedTime } from '@/utils/describeDates';
 
 export default function SettingsScreen(): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
+  const now = useNow();
+  const { lastBackupAt } = useSettings();
   return (
     <TabScreen title={t('tabs.settings')}>
       <LoggingSettings />
@@ -28,6 +34,7 @@ export default function SettingsScreen(): ReactNode {
         <LinkRow
           icon="archive-outline"
           title={t('backup.title')}
+          value={lastBackupAt ? describeElapsedTime(locale, lastBackupAt, now) : undefined}
           onPress={() => router.navigate('/backup')}
         />
         <LinkRow

@@ -43,7 +43,11 @@ export function DailyFactorsCard({
       <CounterRow
         {...FACTOR_BADGES.waterGlasses}
         name={t('factors.waterGlasses')}
-        unit={t(waterUnit === 'ml' ? 'factorUnits.ml' : 'factorUnits.waterGlasses')}
+        unit={
+          waterUnit === 'ml'
+            ? t('factorUnits.ml')
+            : t('dayContext.glassUnit', { count: water.value ?? 0 })
+        }
         value={water.value}
         displayedValue={water.value && convertGlasses(water.value, waterUnit)}
         maximum={MAX_WATER_GLASSES}

@@ -35,6 +35,7 @@ export function GuideMarkdown({ markdown }: { markdown: string }): ReactNode {
         body: { color: colors.foreground, fontSize: 16, lineHeight: 25 },
         heading2: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 21, lineHeight: 32 },
         paragraph: { marginTop: 2, marginBottom: 10 },
+        textgroup: { maxWidth: '100%' },
         strong: { fontWeight: '600' },
       }}
     >

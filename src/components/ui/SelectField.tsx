@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStateListener } from '@/context/useAppStateListener';
 import { useLayout } from '@/hooks/useLayout';
@@ -37,6 +38,7 @@ export function SelectField<Value>({
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const itemHeight = ITEM_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const insets = useSafeAreaInsets();
   const dropdown = useRef<IDropdownRef>(null);
   // The list is a native modal, which would stay above the lock screen.
   useAppStateListener(() => dropdown.current?.close());
@@ -95,7 +97,12 @@ export function SelectField<Value>({
         }}
         activeColor={createTint(colors.primary)}
         style={{ ...borderStyle, backgroundColor: colors.muted, paddingRight: 10 }}
-        containerStyle={{ ...borderStyle, backgroundColor: colors.card, overflow: 'hidden' }}
+        containerStyle={{
+          ...borderStyle,
+          backgroundColor: colors.card,
+          overflow: 'hidden',
+          marginBottom: insets.bottom,
+        }}
         selectedTextStyle={{
           color: colors.foreground,
           fontSize: 15,

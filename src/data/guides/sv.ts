@@ -53,7 +53,7 @@ Skalan beskriver formen och inget annat. Den kan inte tala om varför något har
 
 Enligt EU:s livsmedelsmyndighet Efsa räcker 25 gram om dagen för att tarmen ska fungera normalt. De nordiska näringsrekommendationerna utgår från hur mycket du äter och landar på ungefär 25 till 35 gram. Brittiska NHS anger 30 gram.
 
-De flesta får i sig mindre. I Sverige ligger snittet runt 20 gram, så ofta är det bara en eller två bra portioner som fattas.
+De flesta får i sig mindre. I Norden ligger snittet på 16 till 26 gram, så ofta är det bara en eller två bra portioner som fattas.
 
 ## Här finns fibrerna
 
