@@ -13,6 +13,20 @@ async function createPermittedServices() {
   return services;
 }
 
+/** Runs `operation` while a reschedule is waiting for its first `schedule` call. */
+async function runDuringReschedule(services, operation) {
+  const { notifications } = services;
+  const schedule = notifications.schedule.bind(notifications);
+  let operationResult;
+  jest.spyOn(notifications, 'schedule').mockImplementationOnce(async (notification) => {
+    operationResult = operation();
+    await new Promise(setImmediate);
+    await schedule(notification);
+  });
+  await rescheduleReminders(services);
+  await operationResult;
+}
+
 test('six launches leave a Monday–Saturday reminder with six notifications', async () => {
   const services = await createPermittedServices();
   for (let launchIndex = 0; launchIndex < 6; launchIndex += 1) await rescheduleReminders(services);
@@ -21,13 +35,10 @@ test('six launches leave a Monday–Saturday reminder with six notifications', a
 
 test('overlapping reschedules around an edit leave only the edited schedule', async () => {
   const services = await createPermittedServices();
-  await Promise.all([
-    rescheduleReminders(services),
-    rescheduleReminders(services),
-    saveReminder(services, { ...REMINDER, weekdays: [7] }).then(() =>
-      rescheduleReminders(services),
-    ),
-  ]);
+  await runDuringReschedule(services, async () => {
+    await saveReminder(services, { ...REMINDER, weekdays: [7] });
+    await rescheduleReminders(services);
+  });
   expect(await services.notifications.listScheduledIds()).toEqual(['morning:7']);
 });
 
@@ -49,6 +60,6 @@ test('cancels the notifications when permission is withdrawn', async () => {
 
 test('deleting all data during a reschedule leaves no notification', async () => {
   const services = await createPermittedServices();
-  await Promise.all([rescheduleReminders(services), deleteAllData(services)]);
+  await runDuringReschedule(services, () => deleteAllData(services));
   expect(services.notifications.scheduled.size).toBe(0);
 });

@@ -37,7 +37,7 @@ const T3_MIN_DAYS = 2;
 const P1_MIN_ENTRIES = 5;
 const P1_MIN_TYPICAL_SHARE = 0.7;
 
-/** S1: any red-flag symptom in the last 7 days. */
+/** S1: a red-flag symptom in the last 7 days. */
 function checkRedFlags({ dataset, now }: RuleInput): CoachMessage | null {
   const advice = getRecentCareAdvice(dataset.entries, now);
   if (!advice) return null;

@@ -3,7 +3,20 @@ import { Linking, Platform } from 'react-native';
 
 import { expoNotificationScheduler as scheduler } from './expoNotificationScheduler';
 
-jest.mock('expo-notifications');
+// The package cannot be imported under the Android preset, which lacks its native modules.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
