@@ -23,6 +23,21 @@ export type DevEnvironment = {
   browserFakes: BrowserFakes | null;
 };
 
+const PERMISSION_STORAGE_KEY = 'lagom.dev.notificationPermission';
+
+/** The permission survives a page reload, as it survives a relaunch on a phone. */
+function createPersistentScheduler(): FakeNotificationScheduler {
+  const scheduler = createFakeNotificationScheduler();
+  const storedPermission = localStorage.getItem(PERMISSION_STORAGE_KEY);
+  if (storedPermission === 'granted' || storedPermission === 'blocked') {
+    scheduler.permission = storedPermission;
+  }
+  window.addEventListener('pagehide', () =>
+    localStorage.setItem(PERMISSION_STORAGE_KEY, scheduler.permission),
+  );
+  return scheduler;
+}
+
 export function createDevEnvironment(): DevEnvironment {
   const deviceServices = createDeviceServices();
   const services = {
@@ -33,7 +48,7 @@ export function createDevEnvironment(): DevEnvironment {
   if (Platform.OS !== 'web') return { services, browserFakes: null };
 
   const browserFakes = {
-    notifications: createFakeNotificationScheduler(),
+    notifications: createPersistentScheduler(),
     authenticator: createFakeAuthenticator(),
   };
   return {
