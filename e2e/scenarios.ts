@@ -159,6 +159,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   async failures({ t, page, press, runPanelActions }, capture) {
     await runPanelActions('Empty diary');
     await page.goto(new URL('/missing', page.url()).href);
+    await page.getByText(t('notFound.title')).waitFor();
     await capture('not-found');
     await press(t('notFound.action'), t('day.markNoMovement'));
     await capture('no-movement');

@@ -83,9 +83,11 @@ async function captureVariant({ browser, origin }: Preview, variant: Variant): P
     });
     await page.clock.setSystemTime('2027-01-08T14:20:00+01:00');
     await page.goto(origin);
+    const driver = createDriver(page, variant.language);
+    await driver.waitForText(driver.t('onboarding.privacyTitle'));
 
     let captureCount = 0;
-    await runScenario(createDriver(page, variant.language), (stateName) => {
+    await runScenario(driver, (stateName) => {
       captureCount += 1;
       const fileName = `${scenarioName}-${padTwoDigits(captureCount)}-${stateName}`;
       return captureScreen(page, variant, `${OUTPUT_DIRECTORY}/${variant.name}/${fileName}`);

@@ -15,7 +15,8 @@ type CountBarsCardProps = { title: string; subtitle?: string; bars: CountBar[] }
 
 export function CountBarsCard({ title, subtitle, bars }: CountBarsCardProps): ReactNode {
   const { t, formatNumber } = useLocale();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
+  const labelWidthClass = isCompact ? 'w-1/2' : 'w-2/5';
   const maxCount = Math.max(1, ...bars.map(({ count }) => count));
   return (
     <Card>
@@ -27,7 +28,7 @@ export function CountBarsCard({ title, subtitle, bars }: CountBarsCardProps): Re
           aria-label={`${label}, ${t('units.entries', { count })}`}
           className={isLargeText ? '' : 'flex-row items-center gap-2'}
         >
-          <View className={`flex-row items-center gap-2 ${isLargeText ? '' : 'w-2/5'}`}>
+          <View className={`flex-row items-center gap-2 ${isLargeText ? '' : labelWidthClass}`}>
             {icon}
             <AppText variant="secondary" tone="foreground" className="shrink">
               {label}

@@ -14,9 +14,9 @@ type FigureTileProps = BadgeStyle & {
 };
 
 export function FigureTile({ label, value, details, ...badge }: FigureTileProps): ReactNode {
-  const { isLargeText } = useLayout();
+  const { isCompact } = useLayout();
   return (
-    <View className={`p-1.5 ${isLargeText ? 'w-full' : 'w-1/2'}`}>
+    <View className={`p-1.5 ${isCompact ? 'w-full' : 'w-1/2'}`}>
       <Card accessible className="grow">
         <View>
           <AppText variant="label">{label}</AppText>
