@@ -8,7 +8,7 @@ import { createTranslator, type Translate } from '@/locales/translator';
 export type Driver = {
   page: Page;
   t: Translate;
-  press(...names: string[]): Promise<void>;
+  pressControls(...names: string[]): Promise<void>;
   typeText(label: string, text: string): Promise<void>;
   waitForText(text: string): Promise<void>;
   assertInViewport(name: string): Promise<void>;
@@ -29,14 +29,14 @@ export function createDriver(page: Page, language: Language): Driver {
     return locators.reduce((union, locator) => union.or(locator)).first();
   }
 
-  async function press(...names: string[]): Promise<void> {
+  async function pressControls(...names: string[]): Promise<void> {
     for (const name of names) await findControl(name).click();
   }
 
   return {
     page,
     t,
-    press,
+    pressControls,
     typeText: (label, text) => page.getByRole('textbox', { name: label }).fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
 
@@ -51,23 +51,23 @@ export function createDriver(page: Page, language: Language): Driver {
     async chooseFile(filePath) {
       const [fileChooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        press(t('files.choose')),
+        pressControls(t('files.choose')),
       ]);
       await fileChooser.setFiles(filePath);
     },
 
     async downloadFile(name) {
-      const [download] = await Promise.all([page.waitForEvent('download'), press(name)]);
+      const [download] = await Promise.all([page.waitForEvent('download'), pressControls(name)]);
       return download.path();
     },
 
     async runPanelActions(...labels) {
-      await press('Dev panel');
+      await pressControls('Dev panel');
       for (const label of labels) {
-        await press(label);
+        await pressControls(label);
         await page.getByText(`Done: ${label}`).waitFor();
       }
-      await press('Dev panel');
+      await pressControls('Dev panel');
     },
   };
 }

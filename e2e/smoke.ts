@@ -7,7 +7,7 @@ import { buildPreview, runWithPreview } from './preview';
 const NOTE = 'Rågbröd 🍞 "med" smör';
 
 async function completeOnboarding(driver: Driver): Promise<void> {
-  await driver.press('Next', 'Next', 'I understand', 'Continue');
+  await driver.pressControls('Next', 'Next', 'I understand', 'Continue');
   await driver.waitForText('No entries yet today');
 }
 
@@ -16,38 +16,38 @@ async function runFlow(page: Page, origin: string): Promise<void> {
   await page.goto(origin);
   await completeOnboarding(driver);
 
-  await driver.press('Log type 4');
+  await driver.pressControls('Log type 4');
   await driver.typeText('Note', NOTE);
-  await driver.press('Save');
+  await driver.pressControls('Save');
   await driver.waitForText('Entry saved');
   await page.reload();
   await driver.waitForText(NOTE);
 
-  await driver.press('Log type 6', 'Red blood', 'Save');
+  await driver.pressControls('Log type 6', 'Red blood', 'Save');
   await driver.waitForText('Please have this checked');
-  await driver.press('Close');
+  await driver.pressControls('Close');
 
   // Two taps without scrolling, with the safety banner taking space above the type cells.
   for (const name of ['Log type 7', 'Save']) {
     await driver.assertInViewport(name);
-    await driver.press(name);
+    await driver.pressControls(name);
   }
-  await driver.press('Trends');
+  await driver.pressControls('Trends');
   await driver.waitForText('Most movements were loose');
-  await driver.press('Coach', 'When to see a doctor');
+  await driver.pressControls('Coach', 'When to see a doctor');
   await driver.waitForText('Key points');
 
-  await driver.press('Back', 'Settings', 'Backup and import');
+  await driver.pressControls('Back', 'Settings', 'Backup and import');
   const backupPath = await driver.downloadFile('Make a backup');
-  await driver.press('Back', 'Delete all data');
+  await driver.pressControls('Back', 'Delete all data');
   await driver.typeText('to confirm', 'DELETE');
-  await driver.press('Delete everything');
+  await driver.pressControls('Delete everything');
   await completeOnboarding(driver);
 
-  await driver.press('Settings', 'Backup and import', 'Restore a backup');
+  await driver.pressControls('Settings', 'Backup and import', 'Restore a backup');
   await driver.chooseFile(backupPath);
   await driver.waitForText('3 new');
-  await driver.press('Restore', 'Done', 'Back', 'Today');
+  await driver.pressControls('Restore', 'Done', 'Back', 'Today');
   await driver.waitForText(NOTE);
 }
 

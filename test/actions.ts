@@ -21,7 +21,7 @@ export function getControl(name: string | RegExp) {
 }
 
 /** Presses the controls in order. */
-export async function press(...names: (string | RegExp)[]) {
+export async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) {
     fireEvent.press(getControl(name));
     await flushUpdates();

@@ -6,7 +6,7 @@ import {
   advanceTime,
   getControl,
   listRenderedText,
-  press,
+  pressControls,
   selectOption,
   typeText,
 } from '@test/actions';
@@ -35,7 +35,7 @@ test('1. a fresh install without a network reaches the empty Today', async () =>
     .mockRejectedValue(new Error('Network is unreachable'));
   await renderApp({ settings: null });
 
-  await press('Next', 'Next', 'I understand', 'Continue');
+  await pressControls('Next', 'Next', 'I understand', 'Continue');
 
   expect(screen.getByText('No entries yet today')).toBeOnTheScreen();
   expect(screen.queryByText(/Could not/)).toBeNull();
@@ -45,7 +45,7 @@ test('1. a fresh install without a network reaches the empty Today', async () =>
 test('2. logging type 4 lists one entry and shows a toast', async () => {
   await renderApp();
 
-  await press('Log movement', /^Type 4,/, 'Save');
+  await pressControls('Log movement', /^Type 4,/, 'Save');
 
   expect(screen.getAllByRole('button', { name: /^14:20, Type 4/ })).toHaveLength(1);
   expect(screen.getByText('Entry saved')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ test('2. logging type 4 lists one entry and shows a toast', async () => {
 test('3. a time tomorrow disables Save and shows an inline error', async () => {
   await renderApp();
 
-  await press(/^Log type 4/, /^Date and time/, 'Next day');
+  await pressControls(/^Log type 4/, /^Date and time/, 'Next day');
 
   expect(getControl('Save')).toBeDisabled();
   expect(
@@ -65,13 +65,13 @@ test('3. a time tomorrow disables Save and shows an inline error', async () => {
 test('4. red blood opens the Safety sheet, the banner and an S1 without a dismiss control', async () => {
   await renderApp();
 
-  await press(/^Log type 4/, 'Red blood', 'Save');
+  await pressControls(/^Log type 4/, 'Red blood', 'Save');
   expect(screen.getByText('Please have this checked')).toBeOnTheScreen();
 
-  await press('Close');
+  await pressControls('Close');
   expect(screen.getByText('You logged a warning sign')).toBeOnTheScreen();
 
-  await press('Coach');
+  await pressControls('Coach');
   expect(screen.getByText(/On 8 January you logged red blood/)).toBeOnTheScreen();
   expect(screen.queryByText('Hide for 7 days')).toBeNull();
 });
@@ -79,7 +79,7 @@ test('4. red blood opens the Safety sheet, the banner and an S1 without a dismis
 test('5. three type-7 entries within 24 hours list A1', async () => {
   await renderApp();
 
-  await press(/^Log type 7/, 'Save', /^Log type 7/, 'Save', /^Log type 7/, 'Save', 'Coach');
+  await pressControls(/^Log type 7/, 'Save', /^Log type 7/, 'Save', /^Log type 7/, 'Save', 'Coach');
 
   expect(screen.getByText('A run of loose stools')).toBeOnTheScreen();
 });
@@ -87,18 +87,18 @@ test('5. three type-7 entries within 24 hours list A1', async () => {
 test('6. two entries in range show the Trends empty state', async () => {
   await renderApp({ entries: buildEntries(2) });
 
-  await press('Trends');
+  await pressControls('Trends');
 
   expect(screen.getByText('Log a few more entries to see trends.')).toBeOnTheScreen();
 });
 
 test('7. a personal input keeps its value when Day Context is reopened', async () => {
   await renderApp();
-  await press('Settings', 'Personal inputs', 'Add personal input');
+  await pressControls('Settings', 'Personal inputs', 'Add personal input');
   await typeText('Name', 'Coffee');
-  await press('Save', 'Back', 'Today');
+  await pressControls('Save', 'Back', 'Today');
 
-  await press('Day context', 'Increase coffee', 'Increase coffee', 'Save', 'Day context');
+  await pressControls('Day context', 'Increase coffee', 'Increase coffee', 'Save', 'Day context');
 
   expect(screen.getByLabelText('Coffee, 2')).toHaveTextContent('2');
 });
@@ -109,7 +109,7 @@ test('8. denied notifications show the notice and the settings button, and disab
     beforeLaunch: ({ notifications }) => (notifications.permission = 'blocked'),
   });
 
-  await press('Settings', 'Reminders');
+  await pressControls('Settings', 'Reminders');
 
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   expect(getControl('Open settings')).toBeEnabled();
@@ -118,7 +118,7 @@ test('8. denied notifications show the notice and the settings button, and disab
 
 test('9. a reminder set 2 minutes ahead delivers the neutral text', async () => {
   const { notifications, clock } = await renderApp();
-  await press(
+  await pressControls(
     'Settings',
     'Reminders',
     'Add reminder',
@@ -130,7 +130,7 @@ test('9. a reminder set 2 minutes ahead delivers the neutral text', async () => 
     'Done',
   );
   await typeText('Label (optional)', 'Bowel diary');
-  await press('Save');
+  await pressControls('Save');
 
   await advanceTime(120_000);
   notifications.deliverDue(clock.getNow());
@@ -141,7 +141,7 @@ test('9. a reminder set 2 minutes ahead delivers the neutral text', async () => 
 describe('10. after switching to Swedish', () => {
   async function switchToSwedish(records) {
     await renderApp(records);
-    await press('Settings');
+    await pressControls('Settings');
     await selectOption('Language', 'Svenska');
   }
 
@@ -149,7 +149,7 @@ describe('10. after switching to Swedish', () => {
     await switchToSwedish(SYMPTOMATIC_WEEK);
 
     for (const tab of ['Idag', 'Trender', 'Coach', 'Guider', 'Inställningar']) {
-      await press(tab);
+      await pressControls(tab);
       expect(screen.getByRole('heading', { name: tab })).toBeOnTheScreen();
       expect(findEnglishText(listRenderedText())).toEqual([]);
     }
@@ -160,7 +160,7 @@ describe('10. after switching to Swedish', () => {
     const [, firstHeading] = body.match(/## (.+)/);
     await switchToSwedish({});
 
-    await press('Guider', title);
+    await pressControls('Guider', title);
 
     expect(screen.getByRole('heading', { name: firstHeading })).toBeOnTheScreen();
     expect(findEnglishText(listRenderedText())).toEqual([]);
@@ -169,7 +169,7 @@ describe('10. after switching to Swedish', () => {
   test('the safety, attention and tip messages are in Swedish', async () => {
     await switchToSwedish(SYMPTOMATIC_WEEK);
 
-    await press('Coach');
+    await pressControls('Coach');
 
     expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
       'Coach',
@@ -185,7 +185,7 @@ describe('10. after switching to Swedish', () => {
   test('the praise message is in Swedish', async () => {
     await switchToSwedish({ entries: buildEntries(5) });
 
-    await press('Coach');
+    await pressControls('Coach');
 
     expect(
       screen.getByText(/5 av 5 registreringar sedan den 2 januari var av typ 3–4/),
@@ -195,15 +195,15 @@ describe('10. after switching to Swedish', () => {
 
 test('11. Delete all data returns to Onboarding and leaves Trends empty', async () => {
   await renderApp({ entries: buildEntries(3) });
-  await press('Trends');
+  await pressControls('Trends');
   expect(screen.getByText('Movements per day')).toBeOnTheScreen();
 
-  await press('Settings', 'Delete all data');
+  await pressControls('Settings', 'Delete all data');
   await typeText(/to confirm/, 'DELETE');
-  await press('Delete everything');
+  await pressControls('Delete everything');
   expect(screen.getByText('Your log stays with you')).toBeOnTheScreen();
 
-  await press('Next', 'Next', 'I understand', 'Continue', 'Trends');
+  await pressControls('Next', 'Next', 'I understand', 'Continue', 'Trends');
   expect(screen.getByRole('progressbar', { name: '0 of 3' })).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, press, setAppState, suspendUntil, typeText } from '@test/actions';
+import { getControl, pressControls, setAppState, suspendUntil, typeText } from '@test/actions';
 import { buildEntry } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
@@ -36,7 +36,7 @@ test.each([
 
 test('an unfinished form is hidden while locked and intact afterwards', async () => {
   const { authenticator } = await renderWithLock('success');
-  await press('Log movement');
+  await pressControls('Log movement');
   await typeText('Note', 'Unfinished');
 
   authenticator.result = 'failure';
@@ -44,7 +44,7 @@ test('an unfinished form is hidden while locked and intact afterwards', async ()
   expect(screen.queryByDisplayValue('Unfinished')).toBeNull();
 
   authenticator.result = 'success';
-  await press('Unlock');
+  await pressControls('Unlock');
   expect(screen.getByDisplayValue('Unfinished')).toBeOnTheScreen();
 });
 
@@ -78,6 +78,6 @@ test.each([
     settings: { appLockEnabled },
   });
   authenticator.result = result;
-  await press('App lock');
+  await pressControls('App lock');
   expect(screen.getByRole('switch', { checked: expected })).toBeOnTheScreen();
 });

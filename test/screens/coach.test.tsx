@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, press, suspendUntil } from '@test/actions';
+import { getControl, pressControls, suspendUntil } from '@test/actions';
 import { buildDayContext, buildEntries, buildEntryHoursAgo } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
@@ -38,14 +38,14 @@ test('T1 follows the water unit', async () => {
 
 test.each(['Hydration', 'Fibre'])('T1 opens the %s guide with its disclaimer', async (title) => {
   await renderApp({ url, entries: HARD_ENTRIES });
-  await press(title);
+  await pressControls(title);
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   expect(screen.getByText(/does not replace a doctor/)).toBeOnTheScreen();
 });
 
 test('a dismissed message is hidden', async () => {
   await renderApp({ url, entries: HARD_ENTRIES });
-  await press('Hide for 7 days');
+  await pressControls('Hide for 7 days');
   expect(screen.queryByText('Stools have been hard')).toBeNull();
   expect(screen.getByText('1 hidden message')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test.each([[['Undo']], [['Show', 'Restore']]])(
   '%j brings a dismissed message back',
   async (controlNames) => {
     await renderApp({ url, entries: HARD_ENTRIES });
-    await press('Hide for 7 days', ...controlNames);
+    await pressControls('Hide for 7 days', ...controlNames);
     expect(getControl('Hide for 7 days')).toBeOnTheScreen();
   },
 );

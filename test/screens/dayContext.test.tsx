@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPersonalInputValue } from '@/domain/personalInputs';
-import { advanceTime, getControl, press, selectOption, typeText } from '@test/actions';
+import { advanceTime, getControl, pressControls, selectOption, typeText } from '@test/actions';
 import { buildDayContext, buildPersonalInput, buildPersonalInputs, TODAY } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
@@ -9,13 +9,18 @@ const url = '/day-context';
 
 test('stores every field of the form', async () => {
   const { store } = await renderApp({ url });
-  await press('Increase water', 'Increase fibre-rich meals', 'Decrease fibre-rich meals', 'Yes');
+  await pressControls(
+    'Increase water',
+    'Increase fibre-rich meals',
+    'Decrease fibre-rich meals',
+    'Yes',
+  );
   await selectOption('Sleep', '7.5 h');
   await selectOption('Stress', '4 · High');
   await typeText('Exercise, minutes', '42');
   await typeText('Medications', 'Iron');
   await typeText('Day note', 'Beans');
-  await press('Save');
+  await pressControls('Save');
   expect(await store.get('dayContexts', TODAY)).toMatchObject({
     waterGlasses: 1,
     fibreMeals: 0,
@@ -33,9 +38,9 @@ test('stores null for untouched and cleared numbers', async () => {
     url,
     dayContexts: [buildDayContext({ waterGlasses: 0, stress: 2 })],
   });
-  await press('Decrease water');
+  await pressControls('Decrease water');
   await selectOption('Stress', 'Not recorded');
-  await press('Save');
+  await pressControls('Save');
   expect(await store.get('dayContexts', TODAY)).toEqual(buildDayContext());
 });
 
@@ -62,9 +67,9 @@ test('5 glasses show as 1,250 ml and stay 5 after saving', async () => {
     dayContexts: [buildDayContext({ waterGlasses: 5 })],
   });
   expect(screen.getByText('1,250 ml')).toBeOnTheScreen();
-  await press('Day context');
+  await pressControls('Day context');
   expect(screen.getByLabelText('Water, 1,250 ml')).toBeOnTheScreen();
-  await press('Save');
+  await pressControls('Save');
   expect(await store.get('dayContexts', TODAY)).toMatchObject({ waterGlasses: 5 });
 });
 
@@ -75,7 +80,7 @@ test('a failed write of the values stores no day context and keeps the form', as
   store.runTransaction = (task) =>
     runTransaction((transaction) => task({ ...transaction, putMany }));
 
-  await press('Increase coffee', 'Save');
+  await pressControls('Increase coffee', 'Save');
 
   expect([await store.count('dayContexts'), await store.count('personalInputValues')]).toEqual([
     0, 0,
@@ -89,15 +94,15 @@ test('"Same as last time" fills in the medications', async () => {
     url,
     dayContexts: [buildDayContext({ date: '2026-06-01', medsNote: 'Iron' })],
   });
-  await press('Same as last time');
+  await pressControls('Same as last time');
   expect(screen.getByLabelText('Medications')).toHaveDisplayValue('Iron');
 });
 
 test('adding a personal input keeps the contents of the form', async () => {
   await renderApp({ url });
-  await press('Increase water', 'Add personal input');
+  await pressControls('Increase water', 'Add personal input');
   await typeText('Name', 'Tea');
-  await press('Save');
+  await pressControls('Save');
   expect(screen.getByLabelText('Tea, 0')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Water, 1/)).toBeOnTheScreen();
 });
@@ -111,7 +116,7 @@ describe('Personal Inputs', () => {
 
   test('adds a suggestion with one tap', async () => {
     await renderApp({ url: '/personal-inputs' });
-    await press('Add Coffee');
+    await pressControls('Add Coffee');
     expect(getControl('Coffee, cups')).toBeOnTheScreen();
   });
 
@@ -121,25 +126,25 @@ describe('Personal Inputs', () => {
   ])('the name %j shows an error', async (name, expectedError) => {
     await renderApp({ ...RECORDS, url: '/personal-input' });
     await typeText('Name', name);
-    await press('Save');
+    await pressControls('Save');
     expect(screen.getByRole('alert', { name: expectedError })).toBeOnTheScreen();
   });
 
   test('archiving hides the counter', async () => {
     await renderApp({ ...RECORDS, url: '/personal-input?id=coffee' });
-    await press('Archive', 'Day context');
+    await pressControls('Archive', 'Day context');
     expect(screen.queryByLabelText('Increase coffee')).toBeNull();
   });
 
   test('restoring shows the counter with its value', async () => {
     await renderApp({ ...RECORDS, url: '/personal-inputs' });
-    await press(/^Coffee/, 'Archive', /^Coffee/, 'Restore', 'Back', 'Day context');
+    await pressControls(/^Coffee/, 'Archive', /^Coffee/, 'Restore', 'Back', 'Day context');
     expect(screen.getByLabelText('Coffee, 2 cups')).toBeOnTheScreen();
   });
 
   test('the deletion sheet states the number of values', async () => {
     await renderApp({ ...RECORDS, url: '/personal-input?id=coffee' });
-    await press('Delete input');
+    await pressControls('Delete input');
     expect(screen.getByText(/^Its 1 recorded value is deleted too/)).toBeOnTheScreen();
   });
 

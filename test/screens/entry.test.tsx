@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { flushUpdates, getControl, press, pressAndroidBack, typeText } from '@test/actions';
+import { flushUpdates, getControl, pressControls, pressAndroidBack, typeText } from '@test/actions';
 import { buildEntries, buildEntry, buildEntryHoursAgo } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
 test('stores every field of the form', async () => {
   const { store } = await renderApp();
-  await press(/^Log type 6/, 'Strong', 'Yes', 'Gas', 'Mucus', /^Date and time/, '1 h ago');
+  await pressControls(/^Log type 6/, 'Strong', 'Yes', 'Gas', 'Mucus', /^Date and time/, '1 h ago');
   await typeText('Note', 'After lunch');
-  await press('Save');
+  await pressControls('Save');
   expect(await store.list('entries')).toMatchObject([
     {
       occurredAt: '2027-01-08T13:20:00+01:00',
@@ -46,7 +46,7 @@ describe('a failed write', () => {
     const services = await renderApp({ url: '/entry?bristolType=4' });
     await typeText('Note', 'Unsaved');
     services.store.failNextWrite();
-    await press('Save');
+    await pressControls('Save');
     return services;
   }
 
@@ -60,7 +60,7 @@ describe('a failed write', () => {
 
   test('keeps the contents for a retry', async () => {
     const { store } = await failSave();
-    await press('Save');
+    await pressControls('Save');
     expect(await store.list('entries')).toMatchObject([{ note: 'Unsaved' }]);
   });
 });
@@ -70,15 +70,15 @@ test('blocks a 21st entry with a message that links to Safety', async () => {
     entries: buildEntries(20),
     url: '/entry?bristolType=4',
   });
-  await press('Save');
+  await pressControls('Save');
   expect(screen.getByText(/already has 20 entries/)).toBeOnTheScreen();
-  await press('Read safety guidance');
+  await pressControls('Read safety guidance');
   expect(getPathname()).toBe('/safety');
 });
 
 test('editing the time re-sorts the list', async () => {
   await renderApp({ entries: [buildEntry({ bristolType: 1 }), buildEntryHoursAgo(1)] });
-  await press(/^14:20/, /^Date and time/, '3 h ago', 'Save');
+  await pressControls(/^14:20/, /^Date and time/, '3 h ago', 'Save');
   expect(screen.getAllByText(/^Type \d/).map(({ children }) => children[0])).toEqual([
     'Type 4 · Smooth',
     'Type 1 · Pellets',
@@ -87,7 +87,7 @@ test('editing the time re-sorts the list', async () => {
 
 test('the month grid moves an entry to another date', async () => {
   const { store } = await renderApp({ entries: [buildEntry()] });
-  await press(
+  await pressControls(
     /^14:20/,
     /^Date and time/,
     /^Date,/,
@@ -107,7 +107,15 @@ test('the time picker follows a 12-hour device', async () => {
         firstWeekday: 7,
       }),
   });
-  await press(/^Log type 4/, /^Date and time/, 'Time, 2:20 PM', 'AM', 'Hour 12', 'Done', 'Save');
+  await pressControls(
+    /^Log type 4/,
+    /^Date and time/,
+    'Time, 2:20 PM',
+    'AM',
+    'Hour 12',
+    'Done',
+    'Save',
+  );
   expect(screen.getByText('12:20 AM')).toBeOnTheScreen();
 });
 
@@ -116,7 +124,7 @@ test.each([
   ['Delete', 0],
 ])('%s in the deletion sheet leaves %i entries', async (choice, expectedCount) => {
   const { store } = await renderApp({ entries: [buildEntry()] });
-  await press(/^14:20/, 'Delete entry', choice);
+  await pressControls(/^14:20/, 'Delete entry', choice);
   expect(await store.count('entries')).toBe(expectedCount);
 });
 
@@ -126,21 +134,21 @@ test.each([
   [['Gas', 'Close', 'Discard'], '/'],
 ])('pressing %j ends on %s', async (controlNames, expectedPathname) => {
   const { getPathname } = await renderApp();
-  await press(/^Log type 4/, ...controlNames);
+  await pressControls(/^Log type 4/, ...controlNames);
   expect(getPathname()).toBe(expectedPathname);
 });
 
 if (Platform.OS === 'android') {
   test('the back button asks before discarding changes', async () => {
     await renderApp();
-    await press(/^Log type 4/, 'Gas');
+    await pressControls(/^Log type 4/, 'Gas');
     await pressAndroidBack();
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('the back button closes a sheet and leaves the form open', async () => {
     await renderApp({ entries: [buildEntry()] });
-    await press(/^14:20/, 'Delete entry');
+    await pressControls(/^14:20/, 'Delete entry');
     await pressAndroidBack();
     expect(getControl('Delete entry')).toBeOnTheScreen();
   });
@@ -148,7 +156,7 @@ if (Platform.OS === 'android') {
 
 test('the Safety sheet names what was logged and how soon to act', async () => {
   await renderApp();
-  await press(/^Log type 4/, 'Black, tarry stool', 'Cramping', 'Save');
+  await pressControls(/^Log type 4/, 'Black, tarry stool', 'Cramping', 'Save');
   expect(screen.getByText('Call local emergency services')).toBeOnTheScreen();
   expect(screen.getByText(/you logged black, tarry stool and cramping/)).toBeOnTheScreen();
 });
@@ -157,6 +165,6 @@ test('the banner opens Safety for a red flag that is 167 hours old', async () =>
   const { getPathname } = await renderApp({
     entries: [buildEntry(), buildEntryHoursAgo(167, { symptoms: ['fever'] })],
   });
-  await press('You logged a warning sign');
+  await pressControls('You logged a warning sign');
   expect(getPathname()).toBe('/safety');
 });

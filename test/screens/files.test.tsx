@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, press } from '@test/actions';
+import { getControl, pressControls } from '@test/actions';
 import { buildEntry, buildEntryOnDate, buildReminders } from '@test/builders';
 import { readFixture } from '@test/readFixture';
 import { renderApp } from '@test/renderApp';
@@ -11,7 +11,7 @@ const BACKUP_TEXT = readFixture('backup-v1.json');
 async function renderAndChooseFile(url, content, records = {}) {
   const services = await renderApp({ url, ...records });
   services.files.pickFile.mockResolvedValue(content === null ? null : buildPickedFile(content));
-  await press('Choose a file');
+  await pressControls('Choose a file');
   return services;
 }
 
@@ -23,20 +23,20 @@ test.each([
   const { files } = await renderApp({ url, entries: [buildEntry()] });
   files.shareText.mockRejectedValue(new Error('No space left on device'));
   files.sharePdf.mockRejectedValue(new Error('No space left on device'));
-  await press(controlName);
+  await pressControls(controlName);
   expect(screen.getByText(/^Could not create the file/)).toBeOnTheScreen();
   expect(screen.queryByText(/was made$|^Last backup/)).toBeNull();
 });
 
 test('shows when the last backup was made', async () => {
   await renderApp({ url: '/backup' });
-  await press('Make a backup');
+  await pressControls('Make a backup');
   expect(screen.getByText('Last backup made just now')).toBeOnTheScreen();
 });
 
 test('the backup card on Today can be dismissed', async () => {
   await renderApp({ entries: [buildEntryOnDate('2026-12-01')] });
-  await press('Not now');
+  await pressControls('Not now');
   expect(screen.queryByText('Keep a copy of your log')).toBeNull();
 });
 
@@ -51,7 +51,7 @@ describe('report', () => {
       url: '/report',
       entries: [buildEntryOnDate('2026-12-01', { note: 'Early note' })],
     });
-    await press('Since a date', 'Tuesday 1 December', 'Notes', 'Create PDF');
+    await pressControls('Since a date', 'Tuesday 1 December', 'Notes', 'Create PDF');
     expect(files.sharePdf.mock.lastCall[0].html).toMatch(
       /1 December 2026 – 8 January 2027[^]*Early note/,
     );
@@ -74,23 +74,23 @@ describe('restore', () => {
 
   test('schedules the restored reminders', async () => {
     const { notifications } = await renderAndChooseFile('/restore', BACKUP_TEXT);
-    await press('Restore');
+    await pressControls('Restore');
     expect(await notifications.listScheduledIds()).toEqual(['reminder-1:1', 'reminder-1:7']);
   });
 
   test('shows progress while writing', async () => {
     const { store } = await renderAndChooseFile('/restore', BACKUP_TEXT);
     store.setLatency(1000);
-    await press('Restore');
+    await pressControls('Restore');
     expect(screen.getByRole('progressbar', { name: 'Saving to your log' })).toBeOnTheScreen();
   });
 
   test('can be retried after a failed write', async () => {
     const { store } = await renderAndChooseFile('/restore', BACKUP_TEXT);
     store.failNextWrite();
-    await press('Restore');
+    await pressControls('Restore');
     expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
-    await press('Restore');
+    await pressControls('Restore');
     expect(screen.getByText('2 entries were added to your log.')).toBeOnTheScreen();
   });
 
@@ -123,7 +123,7 @@ describe('CSV import', () => {
       '/import',
       readFixture('csv/spreadsheet-ambiguous.csv'),
     );
-    await press(/^Month first/, 'Import 2 entries');
+    await pressControls(/^Month first/, 'Import 2 entries');
     expect(await store.list('entries', { limit: 1 })).toMatchObject([
       { occurredAt: '2026-03-04T21:15:00+01:00' },
     ]);

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { flushUpdates, getControl, press, selectOption, setAppState } from '@test/actions';
+import { flushUpdates, getControl, pressControls, selectOption, setAppState } from '@test/actions';
 import { buildReminder, buildReminders } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
@@ -23,7 +23,7 @@ test('asks for permission when a reminder is switched on', async () => {
     { permission: 'requestable' },
     { reminders: [buildReminder({ enabled: false })] },
   );
-  await press('Reminder at 08:00');
+  await pressControls('Reminder at 08:00');
   expect([notifications.promptCount, notifications.scheduled.size]).toEqual([1, 1]);
 });
 
@@ -31,7 +31,7 @@ test.each(['blocked', 'requestable'])(
   'a refusal that leaves the permission %s disables the toggles',
   async (permissionAfterPrompt) => {
     await renderWithNotifications({ permissionAfterPrompt }, { reminders: [] });
-    await press('Add reminder', 'Save');
+    await pressControls('Add reminder', 'Save');
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(getControl('Reminder at 21:00')).toBeDisabled();
   },
@@ -39,7 +39,7 @@ test.each(['blocked', 'requestable'])(
 
 test('the notice opens the system settings', async () => {
   const { notifications } = await renderWithNotifications({ permission: 'blocked' });
-  await press('Open settings');
+  await pressControls('Open settings');
   expect(notifications.settingsOpenCount).toBe(1);
 });
 
@@ -57,13 +57,13 @@ test.each([
 ])('%s a reminder cancels its notifications', async (_description, controlNames) => {
   const { notifications } = await renderWithNotifications({ permission: 'granted' });
   expect(notifications.scheduled.size).toBe(1);
-  await press(...controlNames);
+  await pressControls(...controlNames);
   expect(notifications.scheduled.size).toBe(0);
 });
 
 test('editing a reminder replaces its notifications', async () => {
   const { notifications } = await renderWithNotifications({ permission: 'granted' });
-  await press(/^08:00/, '18:00', 'Sunday', 'Monday', 'Save');
+  await pressControls(/^08:00/, '18:00', 'Sunday', 'Monday', 'Save');
   expect([...notifications.scheduled.values()]).toMatchObject([{ isoWeekday: 7, hour: 18 }]);
 });
 
@@ -82,14 +82,14 @@ test('a language change translates the notification and the channel', async () =
 test('a scheduling failure is shown and keeps the reminder', async () => {
   const schedule = () => Promise.reject(new Error('Scheduling failed'));
   await renderWithNotifications({ permission: 'granted', schedule }, { reminders: [] });
-  await press('Add reminder', 'Save');
+  await pressControls('Add reminder', 'Save');
   expect(screen.getByText('Reminders may not arrive')).toBeOnTheScreen();
   expect(getControl('Reminder at 21:00')).toBeChecked();
 });
 
 test('requires at least one weekday', async () => {
   await renderWithNotifications({});
-  await press(/^08:00/, 'Monday');
+  await pressControls(/^08:00/, 'Monday');
   expect(getControl('Save')).toBeDisabled();
 });
 
@@ -102,7 +102,7 @@ test.each([[['Settings']], [['Settings', 'Reminders']]])(
   'a tapped notification opens Today from %j',
   async (controlNames) => {
     const { notifications, getPathname } = await renderApp();
-    await press(...controlNames);
+    await pressControls(...controlNames);
     act(() => notifications.tapNotification());
     await flushUpdates();
     expect(getPathname()).toBe('/');
@@ -118,7 +118,7 @@ test('the tap that launched the app opens Today', async () => {
 
 test('a tapped notification asks before discarding an unfinished form', async () => {
   const { notifications } = await renderApp();
-  await press(/^Log type 4/, 'Gas');
+  await pressControls(/^Log type 4/, 'Gas');
   act(() => notifications.tapNotification());
   await flushUpdates();
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import * as selectableModule from '@/components/ui/Selectable';
-import { press, typeText } from '@test/actions';
+import { pressControls, typeText } from '@test/actions';
 import { buildDayContext, buildEntry, buildPersonalInput, buildReminder } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
@@ -41,7 +41,7 @@ describe('text with markup, quotes and a placeholder', () => {
       url: '/personal-input?id=input',
       personalInputs: [buildPersonalInput({ id: 'input', name: TEXT })],
     });
-    await press('Delete input');
+    await pressControls('Delete input');
     expect(screen.getByText(`Delete “${TEXT}”?`)).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { colorScheme } from 'nativewind';
 
 import { loadSnapshot } from '@/operations/loadRecords';
-import { getControl, listRenderedText, press, selectOption, typeText } from '@test/actions';
+import { getControl, listRenderedText, pressControls, selectOption, typeText } from '@test/actions';
 import { buildDayContext, buildEntries, buildSnapshot } from '@test/builders';
 import { readFixture } from '@test/readFixture';
 import { renderApp } from '@test/renderApp';
@@ -25,7 +25,7 @@ test('Swedish → English → Swedish leaves no month, weekday or decimal mark b
     entries: buildEntries(3),
     dayContexts: [buildDayContext({ sleepHours: 7.5 })],
   });
-  await press('Trender', 'Inställningar');
+  await pressControls('Trender', 'Inställningar');
 
   await selectOption('Språk', 'English');
   expect(countFormats()).toEqual({ english: 7, swedish: 0 });
@@ -55,10 +55,10 @@ describe('Delete all data', () => {
       ...records,
       beforeLaunch: ({ notifications }) => (notifications.permission = 'granted'),
     });
-    await press('Settings', 'Delete all data');
+    await pressControls('Settings', 'Delete all data');
     await typeText(/to confirm/, 'DELETE');
     beforeDelete(services);
-    await press('Delete everything');
+    await pressControls('Delete everything');
     return services;
   }
 

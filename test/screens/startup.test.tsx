@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { NewerDatabaseError } from '@/services/store/migrations/migrateDatabase';
-import { getControl, press } from '@test/actions';
+import { getControl, pressControls } from '@test/actions';
 import { buildEntries, buildEntry, NOW } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
@@ -19,13 +19,13 @@ describe('Onboarding', () => {
 
   test('disables Continue until the disclaimer is accepted', async () => {
     await renderApp({ settings: null });
-    await press('Next', 'Next');
+    await pressControls('Next', 'Next');
     expect(getControl('Continue')).toBeDisabled();
   });
 
   test('stores the chosen language and the time of acceptance', async () => {
     const { store } = await renderApp({ settings: null });
-    await press('Svenska', 'Nästa', 'Nästa', 'Jag förstår', 'Fortsätt');
+    await pressControls('Svenska', 'Nästa', 'Nästa', 'Jag förstår', 'Fortsätt');
     expect(await store.list('settings')).toMatchObject([
       { language: 'sv', onboardingDone: true, disclaimerAcceptedAt: NOW },
     ]);
@@ -58,7 +58,7 @@ test('a database that cannot be opened shows an error whose retry opens the diar
   expect(screen.getByText('Could not open your log')).toBeOnTheScreen();
 
   store.setReadError(null);
-  await press('Try again');
+  await pressControls('Try again');
   expect(screen.getByText('Type 4 · Smooth')).toBeOnTheScreen();
 });
 
@@ -83,11 +83,11 @@ test.each([
 ])('from %s, a failed read for %s shows an error until the retry', async (url, controlName) => {
   const { store } = await renderApp({ url, entries: buildEntries(1) });
   store.setReadError(READ_ERROR);
-  await press(controlName);
+  await pressControls(controlName);
   expect(screen.getByText('Could not load your log')).toBeOnTheScreen();
 
   store.setReadError(null);
-  await press('Try again');
+  await pressControls('Try again');
   expect(screen.queryByText('Could not load your log')).toBeNull();
 });
 
@@ -95,7 +95,7 @@ test.each(['/missing', '/guide/missing', '/entry?id=missing'])(
   '%s offers a way to Today',
   async (url) => {
     await renderApp({ url });
-    await press('Go to Today');
+    await pressControls('Go to Today');
     expect(screen.getByText('No entries yet today')).toBeOnTheScreen();
   },
 );

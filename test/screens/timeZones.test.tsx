@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, getControl, press, suspendUntil } from '@test/actions';
+import { advanceTime, getControl, pressControls, suspendUntil } from '@test/actions';
 import { buildEntry } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { setTimeZone } from '@test/timeZone';
@@ -11,7 +11,7 @@ test.each([
 ])('in %s an entry at %s lands on %s', async (timeZone, now, expectedDate) => {
   setTimeZone(timeZone);
   await renderApp({ now });
-  await press(/^Log type 4/, 'Save');
+  await pressControls(/^Log type 4/, 'Save');
   expect(getControl(`${expectedDate}, 1 entry, Type 4`)).toBeOnTheScreen();
 });
 
@@ -21,7 +21,7 @@ describe('an entry at 07:00 in Sydney, after the phone moves to Stockholm', () =
   async function logAndChangeZone() {
     setTimeZone('Australia/Sydney');
     const services = await renderApp({ now: OCCURRED_AT });
-    await press(/^Log type 4/, 'Save');
+    await pressControls(/^Log type 4/, 'Save');
     setTimeZone('Europe/Stockholm');
     await suspendUntil('2027-01-08T22:00:00+01:00');
     return services;
@@ -35,7 +35,7 @@ describe('an entry at 07:00 in Sydney, after the phone moves to Stockholm', () =
 
   test('keeps occurredAt when it is saved unchanged', async () => {
     const { store } = await logAndChangeZone();
-    await press(/^07:00/, 'Save');
+    await pressControls(/^07:00/, 'Save');
     expect(await store.list('entries')).toMatchObject([
       { occurredAt: OCCURRED_AT, updatedAt: '2027-01-08T22:00:00+01:00' },
     ]);
@@ -47,7 +47,7 @@ test('History reaches an entry whose local date is tomorrow', async () => {
     entries: [buildEntry({ occurredAt: '2027-01-09T00:10:00+11:00' })],
     url: '/history',
   });
-  await press(/^Saturday 9 January/);
+  await pressControls(/^Saturday 9 January/);
   expect(screen.getByText('00:10')).toBeOnTheScreen();
 });
 
@@ -66,7 +66,7 @@ test('Today resumed the next morning shows the new day', async () => {
 
 test('at 00:10 an entry can be logged for yesterday 23:50', async () => {
   const { store } = await renderApp({ now: '2027-01-09T00:10:00+01:00' });
-  await press(
+  await pressControls(
     /^Log type 4/,
     /^Date and time/,
     'Previous day',
@@ -82,6 +82,6 @@ test('at 00:10 an entry can be logged for yesterday 23:50', async () => {
 test('Day Context left open over midnight keeps its date', async () => {
   const { store } = await renderApp({ now: '2027-01-08T23:59:00+01:00', url: '/day-context' });
   await advanceTime(120_000);
-  await press('Save');
+  await pressControls('Save');
   expect(await store.list('dayContexts')).toMatchObject([{ date: '2027-01-08' }]);
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createRange, listDates } from '@/domain/dates';
 import { createPersonalInputValue } from '@/domain/personalInputs';
 import * as chartLayout from '@/utils/chartLayout';
-import { getControl, press } from '@test/actions';
+import { getControl, pressControls } from '@test/actions';
 import {
   buildDayContext,
   buildEntries,
@@ -25,7 +25,7 @@ function layOutChart() {
 
 test('the chart has a spoken summary', async () => {
   await renderApp({ url, entries: [...buildEntries(2), ...buildEntries(1, { bristolType: 7 })] });
-  await press('7 days');
+  await pressControls('7 days');
   expect(
     screen.getByRole('adjustable', { name: /3 entries in 7 days\. Typical: 2, Loose: 1/ }),
   ).toBeOnTheScreen();
@@ -37,7 +37,7 @@ test('a touched day shows its counts and opens in History', async () => {
     entries: [...buildEntries(2), buildEntryOnDate('2026-12-11', { bristolType: 1 })],
   });
   fireEvent(layOutChart(), 'responderGrant', { nativeEvent: { locationX: 15 } });
-  await press('Friday 11 December, Hard: 1, History');
+  await pressControls('Friday 11 December, Hard: 1, History');
   expect(screen.getByText('Type 1 · Pellets')).toBeOnTheScreen();
 });
 

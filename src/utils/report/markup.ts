@@ -6,7 +6,7 @@ export type Markup = { source: string };
 type Interpolation = string | number | Markup | Markup[];
 
 /** Template tag that escapes every interpolated string and number. */
-export function markup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
+export function createMarkup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
   return { source: String.raw({ raw: literals }, ...values.map(serializeValue)) };
 }
 

@@ -9,7 +9,7 @@ import { getMaxDailyTotal } from '@/domain/trends/distributions';
 
 import { createCountAxis, layoutStackedBars, listDateTicks } from '../chartLayout';
 import type { Locale } from '../locale';
-import { markup, type Markup } from './markup';
+import { createMarkup, type Markup } from './markup';
 
 const PLOT_WIDTH = 660;
 const PLOT_HEIGHT = 96;
@@ -22,7 +22,7 @@ const FILLS: Record<ClinicalGroup, string> = {
   types6To7: 'url(#hatch)',
 };
 
-const HATCH_PATTERN = markup`
+const HATCH_PATTERN = createMarkup`
   <pattern id="hatch" width="4" height="4" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
     <rect width="1.6" height="4" fill="${colors.foreground}"/>
   </pattern>`;
@@ -31,7 +31,7 @@ export function renderChart({ t, formatDate }: Locale, { range, trends }: Report
   const { maxCount, ticks } = createCountAxis(getMaxDailyTotal(trends.dailyCounts));
   const gridLines = ticks.map((tick) => {
     const y = PLOT_HEIGHT * (1 - tick / maxCount);
-    return markup`<path d="M0 ${y}H${PLOT_WIDTH}" stroke="${colors.border}"/>
+    return createMarkup`<path d="M0 ${y}H${PLOT_WIDTH}" stroke="${colors.border}"/>
       <text x="-6" y="${y + 4}" font-size="11" text-anchor="end">${tick}</text>`;
   });
 
@@ -40,20 +40,20 @@ export function renderChart({ t, formatDate }: Locale, { range, trends }: Report
     .map((counts) => CLINICAL_GROUPS.map((group) => ({ group, count: counts[group] })));
   const bars = layoutStackedBars(stacks, { width: PLOT_WIDTH, height: PLOT_HEIGHT, maxCount }).map(
     ({ group, x, y, width, height }) =>
-      markup`<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${FILLS[group]}"/>`,
+      createMarkup`<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${FILLS[group]}"/>`,
   );
 
   const legend = CLINICAL_GROUPS.map(
     (
       group,
-    ) => markup`<svg width="12" height="12"><rect width="12" height="12" fill="${FILLS[group]}"/></svg>
+    ) => createMarkup`<svg width="12" height="12"><rect width="12" height="12" fill="${FILLS[group]}"/></svg>
       ${t(`report.groups.${group}`)}`,
   );
   const dateLabels = listDateTicks(range).map(
-    (date) => markup`<small>${formatDate(date, 'shortDayMonthYear')}</small>`,
+    (date) => createMarkup`<small>${formatDate(date, 'shortDayMonthYear')}</small>`,
   );
 
-  return markup`
+  return createMarkup`
     <div class="split"><h2>${t('report.chart')}</h2><div class="legend">${legend}</div></div>
     <svg width="100%" viewBox="-24 -8 ${PLOT_WIDTH + 24} ${PLOT_HEIGHT + 14}">
       <defs>${HATCH_PATTERN}</defs>${gridLines}${bars}

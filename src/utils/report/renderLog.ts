@@ -6,11 +6,11 @@ import { isRedFlag } from '@/domain/symptoms';
 
 import type { Locale } from '../locale';
 import { capitalizeText, joinParts } from '../text';
-import { markup, type Markup } from './markup';
+import { createMarkup, type Markup } from './markup';
 
 export function renderLog(locale: Locale, days: DaySummary[], options: ReportOptions): Markup {
   const { t } = locale;
-  return markup`
+  return createMarkup`
     <section class="log">
       <h2>${t('report.log')}</h2>
       <table>
@@ -28,14 +28,14 @@ function renderDay(locale: Locale, day: DaySummary, options: ReportOptions): Mar
   const rows = day.entries.map((entry) => renderEntryCells(locale, entry, options));
   if (rows.length === 0) {
     const status = t(day.isNoMovement ? 'day.noMovement' : 'day.notLogged');
-    rows.push(markup`<td colspan="3"><small>${status}</small></td>`);
+    rows.push(createMarkup`<td colspan="3"><small>${status}</small></td>`);
   }
   for (const line of listContextLines(locale, day, options)) {
-    rows.push(markup`<td colspan="3" class="user-text">${line}</td>`);
+    rows.push(createMarkup`<td colspan="3" class="user-text">${line}</td>`);
   }
 
   const dateText = capitalizeText(formatDate(day.date, 'shortWeekdayDayMonthYear'));
-  return markup`<tbody>${rows.map((cells, index) => markup`<tr><th>${index === 0 ? dateText : ''}</th>${cells}</tr>`)}</tbody>`;
+  return createMarkup`<tbody>${rows.map((cells, index) => createMarkup`<tr><th>${index === 0 ? dateText : ''}</th>${cells}</tr>`)}</tbody>`;
 }
 
 function renderEntryCells(
@@ -46,15 +46,16 @@ function renderEntryCells(
   const { symptoms, urgency, straining } = entry;
   const redFlags = symptoms
     .filter(isRedFlag)
-    .map((symptom) => markup`<div><b>${t(`symptoms.${symptom}`)}</b></div>`);
+    .map((symptom) => createMarkup`<div><b>${t(`symptoms.${symptom}`)}</b></div>`);
   const details = joinParts([
     ...symptoms.filter((symptom) => !isRedFlag(symptom)).map((symptom) => t(`symptoms.${symptom}`)),
     urgency !== 'none' && t(`report.${urgency}Urgency`),
     straining && t('report.straining'),
   ]);
-  const note = includeNotes && entry.note ? markup`<div class="user-text">${entry.note}</div>` : '';
+  const note =
+    includeNotes && entry.note ? createMarkup`<div class="user-text">${entry.note}</div>` : '';
   const time = formatTime(extractClockTime(entry.occurredAt));
-  return markup`<td class="short">${time}</td><td>${entry.bristolType}</td><td>${redFlags}${details}${note}</td>`;
+  return createMarkup`<td class="short">${time}</td><td>${entry.bristolType}</td><td>${redFlags}${details}${note}</td>`;
 }
 
 function listContextLines(

@@ -3,7 +3,7 @@ import { MIN_REPRESENTATIVE_DAYS, type Report, type ReportOptions } from '@/doma
 
 import { describeRange } from '../describeDates';
 import type { Locale } from '../locale';
-import { markup, type Markup } from './markup';
+import { createMarkup, type Markup } from './markup';
 import { renderChart } from './renderChart';
 import { renderLog } from './renderLog';
 import { buildReportSections, describeShare, type ReportSection } from './reportSections';
@@ -19,7 +19,7 @@ export function renderReport(
   const { t } = locale;
   const { redFlags, frequency, stoolForm, effort, symptoms } = buildReportSections(locale, report);
   const isShort = report.trends.loggedDayCount < MIN_REPRESENTATIVE_DAYS;
-  return markup`<!DOCTYPE html>
+  return createMarkup`<!DOCTYPE html>
     <html lang="${locale.language}">
       <head>
         <meta charset="utf-8">
@@ -36,7 +36,7 @@ export function renderReport(
           </div>
         </header>
         <div class="${report.redFlags.length > 0 ? 'red-flags' : ''}">${renderSection(redFlags)}</div>
-        ${isShort ? markup`<p>${t('report.shortDiary')}</p>` : ''}
+        ${isShort ? createMarkup`<p>${t('report.shortDiary')}</p>` : ''}
         <div class="columns">
           ${renderSection(frequency)}
           <div>${renderSection(stoolForm)}${renderTypeCounts(locale, report)}</div>
@@ -52,19 +52,19 @@ export function renderReport(
 function renderSection({ title, rows }: ReportSection): Markup {
   const tableRows = rows.map(
     ({ label, value, detail = '' }) =>
-      markup`<tr><td>${label}<small>${detail}</small></td><td class="value">${value}</td></tr>`,
+      createMarkup`<tr><td>${label}<small>${detail}</small></td><td class="value">${value}</td></tr>`,
   );
-  return markup`<section><h2>${title}</h2><table class="figures">${tableRows}</table></section>`;
+  return createMarkup`<section><h2>${title}</h2><table class="figures">${tableRows}</table></section>`;
 }
 
 function renderTypeCounts(locale: Locale, { trends }: Report): Markup {
   const maxCount = Math.max(1, ...trends.typeCounts.map(({ count }) => count));
   const rows = trends.typeCounts.map(
-    ({ bristolType, count }) => markup`<tr>
+    ({ bristolType, count }) => createMarkup`<tr>
       <td><small>${locale.t('bristol.type', { type: bristolType })}</small></td>
       <td width="45%"><div class="bar" style="width: ${(100 * count) / maxCount}%"></div></td>
       <td class="value"><small>${describeShare(locale, count, trends.entryCount)}</small></td>
     </tr>`,
   );
-  return markup`<table>${rows}</table>`;
+  return createMarkup`<table>${rows}</table>`;
 }

@@ -1,10 +1,10 @@
 import { PALETTES } from '@/constants/theme';
 
-import { markup } from './markup';
+import { createMarkup } from './markup';
 
 const colors = PALETTES.light;
 
-export const REPORT_STYLES = markup`
+export const REPORT_STYLES = createMarkup`
   @page { size: A4; margin: 14mm; }
   * { box-sizing: border-box; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
   body { margin: 0; color: ${colors.foreground}; font: 9.5pt/1.3 -apple-system, Roboto, Arial, sans-serif; }
